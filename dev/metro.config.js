@@ -1,0 +1,11 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+const appConfig = require('../metro.config');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [appConfig.projectRoot];
+config.resolver.assetExts = appConfig.resolver.assetExts;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+
+module.exports = config;
