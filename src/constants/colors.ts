@@ -6,6 +6,7 @@ export interface ToneColors {
 }
 
 export interface ThemeColors {
+  isDark: boolean;
   background: string;
   surface: string;
   surfaceMuted: string;
@@ -35,6 +36,7 @@ const LIGHT_ROSE = { text: '#BE123C', surface: '#FFE4E9', fill: '#F2557A' };
 const DARK_ROSE = { text: '#FDA4B8', surface: '#451526', fill: '#F56F8F' };
 
 export const LIGHT_COLORS: ThemeColors = {
+  isDark: false,
   background: '#F8F7FC',
   surface: '#FFFFFF',
   surfaceMuted: '#EFEDF7',
@@ -59,6 +61,7 @@ export const LIGHT_COLORS: ThemeColors = {
 };
 
 export const DARK_COLORS: ThemeColors = {
+  isDark: true,
   background: '#100E1C',
   surface: '#1C1930',
   surfaceMuted: '#282443',

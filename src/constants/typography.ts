@@ -39,10 +39,14 @@ export const TEXT_VARIANTS: Record<TextVariant, TextVariantStyle> = VARIANTS;
 /** Poppins's ascent plus descent. A smaller line height clips glyphs. */
 export const LINE_HEIGHT_RATIO = 1.4;
 
-const LETTER_MISSING_FROM_POPPINS = /(?![\u0000-\u017F\u0218-\u021B\u0900-\u097F])[\p{L}\p{Mn}](?<!\uFE0F)/u;
+const LETTER_MISSING_FROM_POPPINS =
+  /(?![\u0000-\u017F\u0218-\u021B\u0900-\u097F])[\p{L}\p{Mn}](?<!\uFE0F)/u;
 
 /** Uses the system font for all of `text` if Poppins lacks a letter, so that a name has one face. */
-export function getFontStyle(weight: FontWeight, text: string): { fontFamily: string; fontWeight?: FontWeight } {
+export function getFontStyle(
+  weight: FontWeight,
+  text: string,
+): { fontFamily: string; fontWeight?: FontWeight } {
   return LETTER_MISSING_FROM_POPPINS.test(text)
     ? { fontFamily: 'System', fontWeight: weight }
     : { fontFamily: FONT_FAMILIES[weight] };

@@ -2,8 +2,15 @@ import * as v from 'valibot';
 
 import type { Backup } from '@/domain/backupFile';
 import { processInBatches, type ProgressListener } from '@/domain/progress';
-import { getRestoreWrites, planRestore, type AssessmentVersion, type LocalRecords, type RestoreItem, type RestoreTargets } from '@/domain/restorePlan';
-import { preferencesSchema } from '@/domain/settings';
+import {
+  getRestoreWrites,
+  planRestore,
+  type AssessmentVersion,
+  type LocalRecords,
+  type RestoreItem,
+  type RestoreTargets,
+} from '@/domain/restorePlan';
+import { preferencesSchema, type Settings } from '@/domain/settings';
 
 import { assessmentTable, selectAssessmentsInBatches } from './assessmentTable';
 import type { Database, SqlConnection } from './database';
@@ -14,7 +21,12 @@ import { selectAllStudents, studentTable } from './studentTable';
 export function readBackup(database: Database, onProgress: ProgressListener): Promise<Backup> {
   return database.runTask(async (connection) => {
     const createdAt = new Date().toISOString();
-    const records = await selectAssessmentsInBatches(connection, { range: 'allTime' }, '', onProgress);
+    const records = await selectAssessmentsInBatches(
+      connection,
+      { range: 'allTime' },
+      '',
+      onProgress,
+    );
     return {
       createdAt,
       preferences: v.parse(preferencesSchema, await selectSettings(connection)),
@@ -38,9 +50,11 @@ export async function previewRestore(database: Database, backup: Backup): Promis
   return planRestore(backup, await database.runTask(selectLocalRecords));
 }
 
-export interface RestoreCounts {
+export interface RestoreResult {
   studentCount: number;
   assessmentCount: number;
+  /** The settings after the restore. */
+  settings: Settings;
 }
 
 /** Merges in one transaction. Preferences are restored only into a database without students. */
@@ -49,13 +63,21 @@ export function restoreBackup(
   backup: Backup,
   targets: RestoreTargets,
   onProgress: ProgressListener,
-): Promise<RestoreCounts> {
+): Promise<RestoreResult> {
   return database.runTransaction(async (connection) => {
     const local = await selectLocalRecords(connection);
     const { students, assessments } = getRestoreWrites(planRestore(backup, local), targets);
     if (local.students.length === 0) await upsertSettings(connection, backup.preferences);
     await studentTable.upsertRows(connection, students);
-    await processInBatches(assessments, (batch) => assessmentTable.upsertRows(connection, batch), onProgress);
-    return { studentCount: students.length, assessmentCount: assessments.length };
+    await processInBatches(
+      assessments,
+      (batch) => assessmentTable.upsertRows(connection, batch),
+      onProgress,
+    );
+    return {
+      studentCount: students.length,
+      assessmentCount: assessments.length,
+      settings: await selectSettings(connection),
+    };
   });
 }

@@ -43,7 +43,10 @@ export function listLatestAssessments(
 }
 
 /** Returns the `assessedAt` of the first records that were created after `lastBackupAt`. */
-export function listDatesPendingBackup(database: Database, lastBackupAt: string | null): Promise<string[]> {
+export function listDatesPendingBackup(
+  database: Database,
+  lastBackupAt: string | null,
+): Promise<string[]> {
   // A backup time in the future comes from a wrong clock, and would hide every later record.
   const isBackupTimeValid = lastBackupAt !== null && Date.parse(lastBackupAt) <= Date.now();
   return database.runTask(async (connection) => {

@@ -10,5 +10,7 @@ export function listAssessmentsForExport(
   query: string,
   onProgress: ProgressListener,
 ): Promise<AssessmentWithStudent[]> {
-  return database.runTask((connection) => selectAssessmentsInBatches(connection, { range }, query, onProgress));
+  return database.runTask((connection) =>
+    selectAssessmentsInBatches(connection, { range }, query, onProgress),
+  );
 }

@@ -96,7 +96,8 @@ export function createSqliteRepository({ runTask, runTransaction }: Database): R
       }),
 
     getSettings: () => runTask(selectSettings),
-    updateSettings: (changes) => runTransaction((connection) => upsertSettings(connection, changes)),
+    updateSettings: (changes) =>
+      runTransaction((connection) => upsertSettings(connection, changes)),
 
     getDraft: () => runTask(selectDraft),
     saveDraft: (draft) => runTask((connection) => upsertDraft(connection, draft)),

@@ -19,4 +19,3 @@ export async function createStorage(connection: SqlConnection): Promise<Storage>
   await migrateDatabase(database);
   return { database, repository: createSqliteRepository(database) };
 }
-

@@ -13,9 +13,14 @@ export function saveStudentBatch(
   settingsChanges: Partial<Settings> = {},
 ): Promise<void> {
   return database.runTransaction(async (connection) => {
-    const existingStudents = await selectStudentsById(connection, inputs.map((input) => input.id));
+    const existingStudents = await selectStudentsById(
+      connection,
+      inputs.map((input) => input.id),
+    );
     const existingById = new Map(existingStudents.map((student) => [student.id, student]));
-    const students = inputs.map((input) => buildStudent(input, getNextTimestamps(existingById.get(input.id) ?? null)));
+    const students = inputs.map((input) =>
+      buildStudent(input, getNextTimestamps(existingById.get(input.id) ?? null)),
+    );
     await studentTable.upsertRows(connection, students);
     await upsertSettings(connection, settingsChanges);
   });

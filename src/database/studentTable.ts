@@ -28,7 +28,8 @@ export async function selectStudentSummaries(connection: SqlConnection): Promise
   );
   return rows.map(({ assessedAt, accuracy, level, textLevel, studentGrade, ...student }) => ({
     ...student,
-    latestAssessment: assessedAt === null ? null : { assessedAt, accuracy, level, textLevel, studentGrade },
+    latestAssessment:
+      assessedAt === null ? null : { assessedAt, accuracy, level, textLevel, studentGrade },
   }));
 }
 
@@ -43,5 +44,8 @@ export function selectStudentsById(
 }
 
 export function selectAllStudents(connection: SqlConnection): Promise<Student[]> {
-  return connection.getAllAsync<Student>(`SELECT ${studentTable.selectList} FROM students ORDER BY id`, []);
+  return connection.getAllAsync<Student>(
+    `SELECT ${studentTable.selectList} FROM students ORDER BY id`,
+    [],
+  );
 }

@@ -29,7 +29,9 @@ export function createTableMapping<Row extends { id: string }>(
     ON CONFLICT (id) DO UPDATE SET ${assignments.join(', ')}`;
 
   return {
-    selectList: fields.map((field) => `${tableName}.${getColumnName(field)} AS ${field}`).join(', '),
+    selectList: fields
+      .map((field) => `${tableName}.${getColumnName(field)} AS ${field}`)
+      .join(', '),
     async upsertRows(connection, rows) {
       const values = rows.map((row) => [...fields.map((field) => row[field]), getSearchText(row)]);
       await connection.runAsync(upsertSql, [JSON.stringify(values)]);

@@ -54,12 +54,18 @@ function createDamageError(cause: string): UserFacingError {
   return new UserFacingError(`This backup is damaged: ${cause}. Choose an earlier backup.`);
 }
 
-function parsePart<Output>(schema: v.GenericSchema<unknown, Output>, input: unknown, partName: string): Output {
+function parsePart<Output>(
+  schema: v.GenericSchema<unknown, Output>,
+  input: unknown,
+  partName: string,
+): Output {
   const result = v.safeParse(schema, input);
   if (result.success) return result.output;
   const fieldPath = v.getDotPath(result.issues[0]);
   throw createDamageError(
-    fieldPath === null ? `${partName} can't be read` : `${partName} has a missing or invalid “${fieldPath}”`,
+    fieldPath === null
+      ? `${partName} can't be read`
+      : `${partName} has a missing or invalid “${fieldPath}”`,
   );
 }
 
@@ -68,7 +74,8 @@ function parseJson(bytes: Uint8Array): unknown {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {
     const fileStart = new TextDecoder().decode(bytes.subarray(0, 100));
-    const isBackupStart = fileStart.includes(BACKUP_FORMAT) || `{"format":"${BACKUP_FORMAT}`.startsWith(fileStart);
+    const isBackupStart =
+      fileStart.includes(BACKUP_FORMAT) || `{"format":"${BACKUP_FORMAT}`.startsWith(fileStart);
     throw new UserFacingError(isBackupStart ? TRUNCATED_FILE_MESSAGE : FOREIGN_FILE_MESSAGE);
   }
 }
@@ -105,10 +112,14 @@ async function parseContent(bytes: Uint8Array, onProgress: ProgressListener): Pr
   return { createdAt: content.createdAt, preferences: content.preferences, students, assessments };
 }
 
-export type BackupParseResult = { backup: Backup; errorMessage: null } | { backup: null; errorMessage: string };
+export type BackupParseResult =
+  { backup: Backup; errorMessage: null } | { backup: null; errorMessage: string };
 
 /** Validates and rescores every record. Invalid content gives a message that names the cause. */
-export async function parseBackup(bytes: Uint8Array, onProgress: ProgressListener): Promise<BackupParseResult> {
+export async function parseBackup(
+  bytes: Uint8Array,
+  onProgress: ProgressListener,
+): Promise<BackupParseResult> {
   try {
     return { backup: await parseContent(bytes, onProgress), errorMessage: null };
   } catch (error) {

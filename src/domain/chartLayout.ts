@@ -71,7 +71,11 @@ function chooseTickInterval(startTime: number, dayCount: number, maxCount: numbe
   };
 }
 
-function listTimeTicks(startTime: number, endTime: number, maxCount: number): { time: number; text: string }[] {
+function listTimeTicks(
+  startTime: number,
+  endTime: number,
+  maxCount: number,
+): { time: number; text: string }[] {
   const dayCount = (endTime - startTime) / DAY_MS;
   if (dayCount < 2) {
     const times = [...new Set([startTime, endTime])];
@@ -106,7 +110,11 @@ function listAnnotations(points: PositionedPoint[]): PositionedLabel[] {
 }
 
 export function layOutChart(series: ChartSeries, width: number, height: number): ChartLayout {
-  const plot = { ...PLOT_MARGIN, right: width - PLOT_MARGIN.right, bottom: height - PLOT_MARGIN.bottom };
+  const plot = {
+    ...PLOT_MARGIN,
+    right: width - PLOT_MARGIN.right,
+    bottom: height - PLOT_MARGIN.bottom,
+  };
   const startTime = series.points[0].time;
   const endTime = getLastItem(series.points).time;
   const minValue = series.valueTicks[0] ?? 0;
@@ -121,13 +129,21 @@ export function layOutChart(series: ChartSeries, width: number, height: number):
     return plot.bottom - ((value - minValue) / (maxValue - minValue)) * (plot.bottom - plot.top);
   }
 
-  const points = series.points.map((point) => ({ ...point, x: getX(point.time), y: getY(point.value) }));
+  const points = series.points.map((point) => ({
+    ...point,
+    x: getX(point.time),
+    y: getY(point.value),
+  }));
   const maxTickCount = Math.max(2, Math.floor(innerWidth / MIN_TIME_TICK_SPACING));
   return {
     plot,
     points,
     hasMarkers: points.length * MIN_MARKER_SPACING <= innerWidth,
-    bands: series.bands.map(({ level, min, max }) => ({ level, y: getY(max), height: getY(min) - getY(max) })),
+    bands: series.bands.map(({ level, min, max }) => ({
+      level,
+      y: getY(max),
+      height: getY(min) - getY(max),
+    })),
     gridLineYs: series.bands.length > 0 ? [] : series.valueTicks.map(getY),
     dashedLines: [
       ...series.bands.slice(1).map(({ max }) => ({ x1: plot.left, x2: plot.right, y: getY(max) })),
@@ -137,7 +153,11 @@ export function layOutChart(series: ChartSeries, width: number, height: number):
         y: getY(median.value),
       })),
     ],
-    valueLabels: series.valueTicks.map((value) => ({ x: plot.left - 6, y: getY(value) + 4, text: String(value) })),
+    valueLabels: series.valueTicks.map((value) => ({
+      x: plot.left - 6,
+      y: getY(value) + 4,
+      text: String(value),
+    })),
     timeLabels: listTimeTicks(startTime, endTime, maxTickCount).map(({ time, text }) => {
       const halfWidth = text.length * 3.2;
       const x = Math.min(Math.max(getX(time), plot.left + halfWidth / 2), width - halfWidth);

@@ -5,9 +5,27 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 
 import { getLastItem, groupByKey, sumValues, type NonEmptyArray } from './collections';
 import { formatDate } from './dates';
-import { compareWithNorms, formatPercentileBand, getSeasonInterval, NORMS_SHORT_CITATION } from './fluencyNorms';
-import { formatAccuracy, formatCount, formatPassageTitle, formatTextLevel, joinDetails, LEVEL_LABELS } from './formatting';
-import { calculateMeanAccuracy, getLevel, INDEPENDENT_THRESHOLD, INSTRUCTIONAL_THRESHOLD, sumAccuracy } from './scoring';
+import {
+  compareWithNorms,
+  formatPercentileBand,
+  getSeasonInterval,
+  NORMS_SHORT_CITATION,
+} from './fluencyNorms';
+import {
+  formatAccuracy,
+  formatCount,
+  formatPassageTitle,
+  formatTextLevel,
+  joinDetails,
+  LEVEL_LABELS,
+} from './formatting';
+import {
+  calculateMeanAccuracy,
+  getLevel,
+  INDEPENDENT_THRESHOLD,
+  INSTRUCTIONAL_THRESHOLD,
+  sumAccuracy,
+} from './scoring';
 import { calculateMeanSpeeds, MIN_TREND_RECORD_COUNT, type ScoredRecord } from './trends';
 import type { Level } from './types';
 
@@ -103,7 +121,8 @@ function createTicks(min: number, max: number, step: number): number[] {
 }
 
 function getAccuracyTicks(minAccuracy: number): number[] {
-  if (minAccuracy > 70) return createTicks(Math.min(85, Math.ceil(minAccuracy / 5) * 5 - 5), 100, 5);
+  if (minAccuracy > 70)
+    return createTicks(Math.min(85, Math.ceil(minAccuracy / 5) * 5 - 5), 100, 5);
   const step = minAccuracy > 40 ? 10 : 20;
   return createTicks(Math.max(0, Math.ceil(minAccuracy / step) * step - step), 100, step);
 }
@@ -167,7 +186,9 @@ export function buildWcpmSeries(records: ScoredRecord[]): ChartSeries | null {
   );
   const medians = listMedians(timedRecords);
   const maxValue = Math.max(...[...points, ...medians].map(({ value }) => value));
-  const step = [10, 20, 25, 50].find((candidate) => maxValue < candidate * 5) ?? Math.ceil(maxValue / 400) * 100;
+  const step =
+    [10, 20, 25, 50].find((candidate) => maxValue < candidate * 5) ??
+    Math.ceil(maxValue / 400) * 100;
   return {
     title: 'Words correct per minute',
     caption,
@@ -178,7 +199,9 @@ export function buildWcpmSeries(records: ScoredRecord[]): ChartSeries | null {
     legend: [
       { symbol: 'filled', label: 'First reading, grade level' },
       { symbol: 'hollow', label: 'Other reading' },
-      ...(medians.length > 0 ? [{ symbol: 'dashed' as const, label: `Grade median, ${NORMS_SHORT_CITATION}` }] : []),
+      ...(medians.length > 0
+        ? [{ symbol: 'dashed' as const, label: `Grade median, ${NORMS_SHORT_CITATION}` }]
+        : []),
     ],
   };
 }

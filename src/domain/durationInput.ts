@@ -15,7 +15,10 @@ export type DurationParseResult =
 
 const RANGE_MESSAGE = 'Enter a time from 1 second to 60 minutes, or leave it blank.';
 
-export function createDurationInput(durationMs: number | null, format: DurationFormat): DurationInput {
+export function createDurationInput(
+  durationMs: number | null,
+  format: DurationFormat,
+): DurationInput {
   if (durationMs === null) return { format, minutes: '', seconds: '' };
   const totalSeconds = Math.floor(durationMs / 1000);
   if (format === 'secondsOnly') return { format, minutes: '', seconds: String(totalSeconds) };

@@ -7,6 +7,7 @@ import {
   getIntegerRangeMessage,
   studentEntries,
 } from './recordSchemas';
+import type { Passage } from './types';
 
 const INTEGER_TEXT = /^(\d+|[1-9]\d{0,2}(,\d{3})+)$/;
 
@@ -43,6 +44,17 @@ const setupPassageEntries = {
 };
 
 export const passageFormSchema = v.object(setupPassageEntries);
+
+export function getPassageFormValues(
+  passage: Passage | null,
+): v.InferInput<typeof passageFormSchema> {
+  return {
+    passageTitle: passage?.passageTitle ?? '',
+    textLevel: passage?.textLevel ?? '',
+    wordCount: passage ? String(passage.wordCount) : '',
+    timeLimitMs: passage?.timeLimitMs ?? null,
+  };
+}
 
 export const setupFormSchema = v.object({
   ...setupPassageEntries,

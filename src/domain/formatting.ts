@@ -1,6 +1,14 @@
 import { ONE_MINUTE_MS } from './limits';
 import type { Scores } from './scoring';
-import type { AssessmentInput, Grade, LatestLevel, Level, RangeFilter, SpeedUnit, StudentInput } from './types';
+import type {
+  AssessmentMode,
+  Grade,
+  LatestLevel,
+  Level,
+  RangeFilter,
+  SpeedUnit,
+  StudentInput,
+} from './types';
 
 export const MISSING_VALUE = '—';
 
@@ -10,7 +18,10 @@ export const LEVEL_LABELS: Record<Level, string> = {
   frustrational: 'Frustrational',
 };
 
-export const LATEST_LEVEL_LABELS: Record<LatestLevel, string> = { ...LEVEL_LABELS, notAssessed: 'Not yet' };
+export const LATEST_LEVEL_LABELS: Record<LatestLevel, string> = {
+  ...LEVEL_LABELS,
+  notAssessed: 'Not yet',
+};
 
 export const LEVEL_RANGE_LABELS: Record<Level, string> = {
   independent: '95% and above',
@@ -22,6 +33,11 @@ export const RANGE_FILTER_LABELS: Record<RangeFilter, string> = {
   last10: 'Last 10',
   lastMonth: 'Last Month',
   allTime: 'All Time',
+};
+
+export const MODE_LABELS: Record<AssessmentMode, string> = {
+  live: 'Live Assessment',
+  manual: 'Manual Entry',
 };
 
 export const SPEED_UNIT_LABELS: Record<SpeedUnit, string> = { wpm: 'WPM', wps: 'WPS' };
@@ -96,13 +112,6 @@ export function formatTextLevel(textLevel: string | null): string | null {
 /** Returns, for example, "Independent at J": a level describes one text, not the student. */
 export function formatLevelAtText(level: Level, textLevel: string | null): string {
   return textLevel === null ? LEVEL_LABELS[level] : `${LEVEL_LABELS[level]} at ${textLevel}`;
-}
-
-/** Returns, for example, "100 words", or "60 of 200 words" for a partial reading. */
-export function formatWordsRead(record: Pick<AssessmentInput, 'totalWords' | 'passageWordCount'>): string {
-  return record.passageWordCount === null
-    ? formatCount(record.totalWords, 'word')
-    : `${formatInteger(record.totalWords)} of ${formatCount(record.passageWordCount, 'word')}`;
 }
 
 export function formatPassageTitle(passageTitle: string | null): string {

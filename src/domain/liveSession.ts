@@ -30,7 +30,14 @@ export interface MarkResult {
 }
 
 export function createSession(wordCount: number, timeLimitMs: number | null): LiveSession {
-  return { status: 'idle', elapsedMs: 0, marks: [], wordCount, timeLimitMs, transitionClockMs: null };
+  return {
+    status: 'idle',
+    elapsedMs: 0,
+    marks: [],
+    wordCount,
+    timeLimitMs,
+    transitionClockMs: null,
+  };
 }
 
 export function getMaxElapsedMs(session: LiveSession): number {
@@ -41,6 +48,12 @@ export function getElapsedMs(session: LiveSession, nowMs: number): number {
   if (session.status !== 'running' || session.transitionClockMs === null) return session.elapsedMs;
   const intervalMs = Math.max(0, Math.round(nowMs - session.transitionClockMs));
   return Math.min(session.elapsedMs + intervalMs, getMaxElapsedMs(session));
+}
+
+/** Returns the clock reading at which a running session reaches `elapsedMs`, else null. */
+export function getClockMsAtElapsed(session: LiveSession, elapsedMs: number): number | null {
+  if (session.status !== 'running' || session.transitionClockMs === null) return null;
+  return session.transitionClockMs + elapsedMs - session.elapsedMs;
 }
 
 export function isAtMaxElapsed(session: LiveSession): boolean {

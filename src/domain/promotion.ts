@@ -20,6 +20,10 @@ const NEXT_GRADES: Record<Grade, Grade> = {
 
 const JUNE_MONTH_INDEX = 5;
 
+export function getNextGrade(grade: Grade): Grade {
+  return NEXT_GRADES[grade];
+}
+
 /** Returns the school year that a promotion at `now` is for: from May on, the coming one. */
 export function getPromotionSchoolYear(now: Date): number {
   return getSchoolYear(addMonths(now, 3));
@@ -28,7 +32,8 @@ export function getPromotionSchoolYear(now: Date): number {
 /** Returns whether the student's grade still appears to be that of an earlier school year. */
 function hasOutdatedGrade(student: StudentSummary, schoolYear: number): boolean {
   const summerStart = new Date(schoolYear, JUNE_MONTH_INDEX).toISOString();
-  const isGradeUnchanged = (student.latestAssessment?.studentGrade ?? student.grade) === student.grade;
+  const isGradeUnchanged =
+    (student.latestAssessment?.studentGrade ?? student.grade) === student.grade;
   return student.createdAt < summerStart && isGradeUnchanged;
 }
 
@@ -38,13 +43,18 @@ export function getDefaultPromotionAction(
   now: Date,
 ): PromotionAction {
   const schoolYear = getPromotionSchoolYear(now);
-  const isUpToDate = settings.promotedSchoolYear === schoolYear || !hasOutdatedGrade(student, schoolYear);
+  const isUpToDate =
+    settings.promotedSchoolYear === schoolYear || !hasOutdatedGrade(student, schoolYear);
   if (isUpToDate || student.grade === 'Other') return 'keep';
   return student.grade === '5' ? 'archive' : 'promote';
 }
 
-export function applyPromotionAction(student: Student, action: PromotionAction, now: Date): Student {
-  if (action === 'promote') return { ...student, grade: NEXT_GRADES[student.grade] };
+export function applyPromotionAction(
+  student: Student,
+  action: PromotionAction,
+  now: Date,
+): Student {
+  if (action === 'promote') return { ...student, grade: getNextGrade(student.grade) };
   return action === 'archive' ? { ...student, archivedAt: now.toISOString() } : student;
 }
 
@@ -55,11 +65,18 @@ export function shouldOfferPromotion(
   now: Date,
 ): boolean {
   const schoolYear = getSchoolYear(now);
-  const handledSchoolYear = Math.max(settings.promotedSchoolYear ?? 0, settings.promotionOfferedSchoolYear ?? 0);
+  const handledSchoolYear = Math.max(
+    settings.promotedSchoolYear ?? 0,
+    settings.promotionOfferedSchoolYear ?? 0,
+  );
   if (handledSchoolYear >= schoolYear) return false;
   const schoolYearStart = getSchoolYearStart(now).toISOString();
   const hasRecordThisYear = students.some(
-    ({ latestAssessment }) => latestAssessment !== null && latestAssessment.assessedAt >= schoolYearStart,
+    ({ latestAssessment }) =>
+      latestAssessment !== null && latestAssessment.assessedAt >= schoolYearStart,
   );
-  return !hasRecordThisYear && students.some((student) => isActive(student) && hasOutdatedGrade(student, schoolYear));
+  return (
+    !hasRecordThisYear &&
+    students.some((student) => isActive(student) && hasOutdatedGrade(student, schoolYear))
+  );
 }

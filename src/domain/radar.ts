@@ -27,11 +27,17 @@ function getSelfCorrectionAxis(errors: number, selfCorrections: number): RadarAx
   return {
     label,
     scaledValue: selfCorrections / missCount,
-    valueText: selfCorrections === 0 ? 'No self-corrections' : `1:${divideAndRound(missCount, selfCorrections)}`,
+    valueText:
+      selfCorrections === 0
+        ? 'No self-corrections'
+        : `1:${divideAndRound(missCount, selfCorrections)}`,
   };
 }
 
-export function buildRadarAxes(records: NonEmptyArray<ScoredRecord>, primarySpeed: SpeedUnit): RadarAxis[] {
+export function buildRadarAxes(
+  records: NonEmptyArray<ScoredRecord>,
+  primarySpeed: SpeedUnit,
+): RadarAxis[] {
   const { meanAccuracy, meanSpeeds } = summarizeTrend(records);
   const totalWords = sumValues(records.map((record) => record.totalWords));
   const errors = sumValues(records.map((record) => record.errors));
@@ -39,10 +45,15 @@ export function buildRadarAxes(records: NonEmptyArray<ScoredRecord>, primarySpee
   const standardDeviation = calculateStandardDeviation(records.map((record) => record.accuracy));
   const consistency = Math.max(0, 1 - standardDeviation / MAX_STANDARD_DEVIATION);
   const wpmText = formatSpeedWithUnit(meanSpeeds, 'wpm');
-  const speedText = primarySpeed === 'wpm' ? wpmText : `${formatSpeedWithUnit(meanSpeeds, 'wps')} (${wpmText})`;
+  const speedText =
+    primarySpeed === 'wpm' ? wpmText : `${formatSpeedWithUnit(meanSpeeds, 'wps')} (${wpmText})`;
 
   return [
-    { label: 'Accuracy', scaledValue: meanAccuracy / 100, valueText: `${formatAccuracy(meanAccuracy)} mean` },
+    {
+      label: 'Accuracy',
+      scaledValue: meanAccuracy / 100,
+      valueText: `${formatAccuracy(meanAccuracy)} mean`,
+    },
     {
       label: 'WPM',
       scaledValue: Math.min(meanSpeeds.wpm ?? 0, MAX_WPM) / MAX_WPM,
@@ -52,7 +63,8 @@ export function buildRadarAxes(records: NonEmptyArray<ScoredRecord>, primarySpee
     {
       label: 'Inverse error rate',
       scaledValue: Math.min(totalWords / errors, MAX_WORDS_PER_ERROR) / MAX_WORDS_PER_ERROR,
-      valueText: errors === 0 ? 'No errors' : `${divideAndRound(totalWords, errors)} words per error`,
+      valueText:
+        errors === 0 ? 'No errors' : `${divideAndRound(totalWords, errors)} words per error`,
     },
     {
       label: 'Consistency',

@@ -8,11 +8,17 @@ import { assessmentEntries, ERROR_LIMIT_MESSAGE, getIntegerRangeMessage } from '
 import type { AssessmentInput } from './types';
 
 /** The form of Manual Entry and Results, which edits every field of an assessment. */
-export interface RecordFormValues
-  extends Pick<
-    AssessmentInput,
-    'studentId' | 'studentGrade' | 'assessedAt' | 'passageTitle' | 'textLevel' | 'timeLimitMs' | 'isNormEligible' | 'notes'
-  > {
+export interface RecordFormValues extends Pick<
+  AssessmentInput,
+  | 'studentId'
+  | 'studentGrade'
+  | 'assessedAt'
+  | 'passageTitle'
+  | 'textLevel'
+  | 'timeLimitMs'
+  | 'isNormEligible'
+  | 'notes'
+> {
   /** The passage length. */
   wordCount: string;
   isPartialReading: boolean;
@@ -53,7 +59,10 @@ const durationSchema = v.pipe(
     const result = parseDurationInput(input);
     if (result.isValid) return result.durationMs;
     const { field: key, message } = result;
-    addIssue({ message, path: [{ type: 'object', origin: 'value', input, key, value: input[key] }] });
+    addIssue({
+      message,
+      path: [{ type: 'object', origin: 'value', input, key, value: input[key] }],
+    });
     return NEVER;
   }),
 );
@@ -69,7 +78,8 @@ export function createRecordFormSchema(
   original: AssessmentInput,
 ): v.GenericSchema<RecordFormValues, AssessmentInput> {
   // The form shows whole seconds, so an unchanged time keeps the milliseconds of the original.
-  const originalWholeSecondsMs = original.durationMs && Math.floor(original.durationMs / 1000) * 1000;
+  const originalWholeSecondsMs =
+    original.durationMs && Math.floor(original.durationMs / 1000) * 1000;
 
   return v.pipe(
     v.object({
@@ -79,7 +89,8 @@ export function createRecordFormSchema(
         assessmentEntries.assessedAt,
         // An unchanged date is accepted, because the device clock may have been wrong.
         v.check(
-          (assessedAt) => assessedAt === original.assessedAt || Date.parse(assessedAt) <= Date.now(),
+          (assessedAt) =>
+            assessedAt === original.assessedAt || Date.parse(assessedAt) <= Date.now(),
           "Choose a date and time that isn't in the future.",
         ),
       ),
@@ -107,14 +118,16 @@ export function createRecordFormSchema(
       v.partialCheck(
         [['wordCount'], ['isPartialReading'], ['wordsRead'], ['errors']],
         (values) => values.errors <= getWordsRead(values),
-        (issue) => (issue.input.isPartialReading ? "Errors can't exceed words read." : ERROR_LIMIT_MESSAGE),
+        (issue) =>
+          issue.input.isPartialReading ? "Errors can't exceed words read." : ERROR_LIMIT_MESSAGE,
       ),
       ['errors'],
     ),
     v.forward(
       v.partialCheck(
         [['timeLimitMs'], ['duration']],
-        ({ timeLimitMs, duration }) => timeLimitMs === null || (duration ?? Infinity) <= timeLimitMs,
+        ({ timeLimitMs, duration }) =>
+          timeLimitMs === null || (duration ?? Infinity) <= timeLimitMs,
         'A one-minute check needs a time of 1 to 60 seconds.',
       ),
       ['timeLimitMs'],

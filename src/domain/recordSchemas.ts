@@ -47,7 +47,12 @@ export function createIntegerSchema(
   max: number,
   message = getIntegerRangeMessage(min, max),
 ): v.GenericSchema<number> {
-  return v.pipe(v.number(message), v.integer(message), v.minValue(min, message), v.maxValue(max, message));
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
 }
 
 export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));

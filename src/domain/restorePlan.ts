@@ -38,7 +38,10 @@ export function planRestore(backup: Backup, local: LocalRecords): RestoreItem[] 
   const localOnlyStudents = local.students.filter((student) => !backupStudentIds.has(student.id));
   const localOnlyByName = groupByKey(localOnlyStudents, (student) => foldText(student.name));
 
-  function findMatches(student: Student, records: Assessment[]): Pick<RestoreItem, 'matchCandidates' | 'joinedStudentId'> {
+  function findMatches(
+    student: Student,
+    records: Assessment[],
+  ): Pick<RestoreItem, 'matchCandidates' | 'joinedStudentId'> {
     if (localStudents.has(student.id)) return { matchCandidates: [], joinedStudentId: null };
     const ownerIds = new Set(records.map((record) => localAssessments.get(record.id)?.studentId));
     const owners = localOnlyStudents.filter((candidate) => ownerIds.has(candidate.id));

@@ -3,7 +3,8 @@ import { parseGradeText } from './rosterGrades';
 import { isNameLike, removeListDecoration, splitTrailingGrade } from './rosterNames';
 import { foldText } from './text';
 
-type ColumnRole = 'fullName' | 'firstName' | 'lastName' | 'suffix' | 'grade' | 'id' | 'role' | 'status';
+type ColumnRole =
+  'fullName' | 'firstName' | 'lastName' | 'suffix' | 'grade' | 'id' | 'role' | 'status';
 
 /** The cell index of each column that the list has. */
 export type RosterColumns = Partial<Record<ColumnRole, number>>;
@@ -14,12 +15,18 @@ const NEUTRAL_QUALIFIER = /legal|current|official|required|optional|^(nameof)(?=
 /** Matched against a whole header, so that "Teacher First Name" or "Class Name" matches nothing. */
 const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
   ['firstName', /^(first(name)?s?|given(name)?s?|forenames?|fname|namefirst|nombres?)$/],
-  ['lastName', /^(last(name|initial|surname)?s?|surnames?|family(name)|lname|namelast|apellidos?)$/],
+  [
+    'lastName',
+    /^(last(name|initial|surname)?s?|surnames?|family(name)|lname|namelast|apellidos?)$/,
+  ],
   [
     'fullName',
     /^((full|display|sortable|sort)?names?|nameof(the)?|nombrecompleto|(full)?(name)?(last(name)?first(name)?(m|mi|middle(name)?)?|first(name)?(and)?last(name)?|lfm?|fml)(name)?)$/,
   ],
-  ['grade', /^(enrolled)?(grades?|gr|grd|grado|year(?=level|group))(level|lvl|group|code)?s?(k\d+)?$/],
+  [
+    'grade',
+    /^(enrolled)?(grades?|gr|grd|grado|year(?=level|group))(level|lvl|group|code)?s?(k\d+)?$/,
+  ],
   ['id', /^((sis|local|state|perm|user|sourced|unique|district)?id(number)?|number|num|no)$/],
   ['role', /^(roles?|usertype|userrole|type)$/],
   ['status', /^(enroll(ment)?)?status$/],
@@ -51,7 +58,12 @@ export function readHeaderColumns(cells: readonly string[]): RosterColumns | nul
   if (firstName !== undefined && lastName !== undefined && !prefersFullName) {
     return { ...otherColumns, firstName, lastName };
   }
-  if (fullName !== undefined && lastName !== undefined && firstName === undefined && !prefersFullName) {
+  if (
+    fullName !== undefined &&
+    lastName !== undefined &&
+    firstName === undefined &&
+    !prefersFullName
+  ) {
     return { ...otherColumns, firstName: fullName, lastName };
   }
   const nameIndex = fullName ?? firstName ?? lastName;
@@ -72,23 +84,32 @@ export function inferColumns(rows: readonly string[][], isLastNameFirst: boolean
   const columns = Array.from({ length: columnCount }, (_, index) =>
     rows.flatMap((cells) => cells[index] || []),
   );
-  const isGradeColumn = columns.map((cells) => isMostly(cells, (cell) => parseGradeText(cell) !== null));
-  const isNameColumn = columns.map((cells, index) => !isGradeColumn[index] && isMostly(cells, isNameCell));
+  const isGradeColumn = columns.map((cells) =>
+    isMostly(cells, (cell) => parseGradeText(cell) !== null),
+  );
+  const isNameColumn = columns.map(
+    (cells, index) => !isGradeColumn[index] && isMostly(cells, isNameCell),
+  );
   const nameIndex = Math.max(0, isNameColumn.indexOf(true));
 
   const gradeIndex = columns.findIndex((cells, index) => {
-    const isRowNumber = index < nameIndex && cells.every((cell, rowIndex) => parseInt(cell, 10) === rowIndex + 1);
+    const isRowNumber =
+      index < nameIndex && cells.every((cell, rowIndex) => parseInt(cell, 10) === rowIndex + 1);
     return isGradeColumn[index] && index !== nameIndex && !isRowNumber;
   });
   const grade = gradeIndex === -1 ? undefined : gradeIndex;
 
   const nextCells = columns[nameIndex + 1] ?? [];
-  const hasFullNames = isMostly(columns[nameIndex] ?? [], (cell) => removeListDecoration(cell).includes(' '));
+  const hasFullNames = isMostly(columns[nameIndex] ?? [], (cell) =>
+    removeListDecoration(cell).includes(' '),
+  );
   const hasTwoNameColumns =
     isNameColumn[nameIndex + 1] === true &&
     (!hasFullNames || (isLastNameFirst && isMostly(nextCells, (cell) => cell.length > 1)));
   if (!hasTwoNameColumns) return { fullName: nameIndex, grade };
-  const suffixIndex = columns.findIndex((cells, index) => index > nameIndex + 1 && cells.some(isNameSuffix));
+  const suffixIndex = columns.findIndex(
+    (cells, index) => index > nameIndex + 1 && cells.some(isNameSuffix),
+  );
   return {
     firstName: isLastNameFirst ? nameIndex + 1 : nameIndex,
     lastName: isLastNameFirst ? nameIndex : nameIndex + 1,

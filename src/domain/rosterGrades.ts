@@ -2,10 +2,12 @@ import { foldText } from './text';
 import { GRADES, type Grade } from './types';
 
 const FILLER_TOKEN = /^(grades?|grd|gr|g|grado|level|lvl|year|st|nd|rd|th)$/;
-const KINDERGARTEN = /^(k|kg|kn|kf|kh|kdg|kgn|kind|kinder|kinderg[ae]r[td][ae]n|(full|half)daykindergarten)$/;
+const KINDERGARTEN =
+  /^(k|kg|kn|kf|kh|kdg|kgn|kind|kinder|kinderg[ae]r[td][ae]n|(full|half)daykindergarten)$/;
 const OTHER_GRADE =
   /^(pk|tk|jk|ps|pr|it|ug|eck|prek|prekg|prekinder.*|preschool.*|transitionalk.*|infanttoddler|ungraded|postgraduate|other)$/;
-const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth'.split(' ');
 const CARDINALS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
 
 function getGradeFromNumber(gradeNumber: number): Grade | null {

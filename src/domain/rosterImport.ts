@@ -2,7 +2,13 @@ import { BYTES_PER_MEGABYTE } from './limits';
 import { isNameSuffix } from './names';
 import type { RosterColumns } from './rosterColumns';
 import { parseGradeText } from './rosterGrades';
-import { joinNameParts, parseFullName, removeListDecoration, splitTrailingGrade, type RosterName } from './rosterNames';
+import {
+  joinNameParts,
+  parseFullName,
+  removeListDecoration,
+  splitTrailingGrade,
+  type RosterName,
+} from './rosterNames';
 import { readRosterTable, type RosterRow } from './rosterTable';
 import { foldText } from './text';
 import type { Grade } from './types';
@@ -18,9 +24,11 @@ const TOO_MANY_STUDENTS_MESSAGE =
 const NOT_UTF8_MESSAGE =
   "This file is a workbook or isn't UTF-8 text. In Excel, Numbers or Google Sheets, save it as “CSV UTF-8”, or copy the names and paste them here.";
 
-const ADULT_ROLE = /teacher|instructor|aide|admin|guardian|parent|relative|proctor|staff|principal|counselor|^ta$/;
+const ADULT_ROLE =
+  /teacher|instructor|aide|admin|guardian|parent|relative|proctor|staff|principal|counselor|^ta$/;
 const INACTIVE_STATUS = /deleted|inactive|withdr[ae]w|dropped|transferred|exited|graduated/;
-const SUMMARY_LABEL = /^(total|count|points possible|(class )?average|test student|student, test)\b/;
+const SUMMARY_LABEL =
+  /^(total|count|points possible|(class )?average|test student|student, test)\b/;
 
 export interface SkippedRow {
   rowNumber: number;
@@ -66,7 +74,8 @@ function readStudent(row: RosterRow, columns: RosterColumns): RosterName & { gra
 }
 
 function getSkipReason(row: RosterRow, columns: RosterColumns, name: string): string | null {
-  if (row.isHeading || SUMMARY_LABEL.test(foldText(name))) return 'A heading or total, not a student';
+  if (row.isHeading || SUMMARY_LABEL.test(foldText(name)))
+    return 'A heading or total, not a student';
   if (!/\p{L}/u.test(name)) return 'No student name';
   const role = getCell(row, columns.role);
   if (ADULT_ROLE.test(foldText(role))) return `Not a student (${role})`;
@@ -98,13 +107,17 @@ export function parseRoster(text: string): Roster {
     const id = getCell(row, columns.id);
     const studentKey = `${id} ${foldText(name)}`;
     const firstRowNumber = id === '' ? undefined : rowNumberByStudentKey.get(studentKey);
-    const reason = firstRowNumber === undefined ? getSkipReason(row, columns, name) : `Same student as row ${firstRowNumber}`;
+    const reason =
+      firstRowNumber === undefined
+        ? getSkipReason(row, columns, name)
+        : `Same student as row ${firstRowNumber}`;
     if (reason !== null) {
       const rowText = name === '' || row.isHeading ? row.cells.filter(Boolean).join(', ') : name;
       roster.skippedRows.push({ rowNumber: row.rowNumber, text: rowText, reason });
       continue;
     }
-    if (roster.students.length === MAX_STUDENT_COUNT) return createRefusal(TOO_MANY_STUDENTS_MESSAGE);
+    if (roster.students.length === MAX_STUDENT_COUNT)
+      return createRefusal(TOO_MANY_STUDENTS_MESSAGE);
     rowNumberByStudentKey.set(studentKey, row.rowNumber);
     roster.students.push({ name, grade });
     roster.swappedNames.push(swappedName);

@@ -50,6 +50,7 @@ export function parseFullName(text: string): RosterName {
     return joinNameParts(name.firstName, name.lastName, name.suffix);
   }
   const givenWords = givenParts.join(' ').split(' ');
-  const givenSuffix = givenWords.length > 1 && isNameSuffix(givenWords.at(-1) ?? '') ? givenWords.pop() : undefined;
+  const givenSuffix =
+    givenWords.length > 1 && isNameSuffix(givenWords.at(-1) ?? '') ? givenWords.pop() : undefined;
   return joinNameParts(givenWords.join(' '), leadingPart, givenSuffix ?? suffix);
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { groupByKey } from './collections';
+import { formatCount } from './formatting';
 import { studentEntries } from './recordSchemas';
 import type { Roster } from './rosterImport';
 import { isActive } from './studentList';
@@ -23,8 +24,8 @@ export interface ImportItem extends ImportRow {
   match: Student | null;
   isRepeatedName: boolean;
   isSelected: boolean;
-  /** The reason that a selected row cannot be imported yet. */
-  errorMessage: string | null;
+  /** Null unless the row is selected and its name is invalid. */
+  nameError: string | null;
 }
 
 export function createImportRows(roster: Roster, createId: () => string): ImportRow[] {
@@ -40,14 +41,29 @@ export function isUnarchiving({ match }: Pick<ImportItem, 'match'>): boolean {
   return match !== null && !isActive(match);
 }
 
-function validateRow(row: ImportRow): string | null {
-  const nameIssue = v.safeParse(studentEntries.name, row.name).issues?.[0];
-  return nameIssue?.message ?? (row.grade === null ? 'Choose a grade.' : null);
+function getNameError(name: string): string | null {
+  return v.safeParse(studentEntries.name, name).issues?.[0].message ?? null;
+}
+
+/** Returns what must be fixed before the import, or null if nothing is. */
+export function getImportBlocker(items: readonly ImportItem[]): string | null {
+  const invalidNameCount = items.filter((item) => item.nameError !== null).length;
+  if (invalidNameCount > 0)
+    return `Fix ${formatCount(invalidNameCount, 'name')} marked in the list.`;
+  const missingGradeCount = items.filter((item) => item.isSelected && item.grade === null).length;
+  return missingGradeCount > 0
+    ? `Choose a grade for ${formatCount(missingGradeCount, 'student')}.`
+    : null;
 }
 
 /** Matches each stored student with at most one row, preferring the same grade. */
-export function buildImportItems(rows: readonly ImportRow[], students: readonly Student[]): ImportItem[] {
-  const unmatchedByName = new Map<string, Student[]>(groupByKey(students, (student) => foldText(student.name)));
+export function buildImportItems(
+  rows: readonly ImportRow[],
+  students: readonly Student[],
+): ImportItem[] {
+  const unmatchedByName = new Map<string, Student[]>(
+    groupByKey(students, (student) => foldText(student.name)),
+  );
   const rowsByName = groupByKey(rows, (row) => foldText(row.name));
   return rows.map((row) => {
     const foldedName = foldText(row.name);
@@ -57,20 +73,26 @@ export function buildImportItems(rows: readonly ImportRow[], students: readonly 
       candidates.find(isActive) ??
       candidates[0] ??
       null;
-    unmatchedByName.set(foldedName, candidates.filter((student) => student !== match));
+    unmatchedByName.set(
+      foldedName,
+      candidates.filter((student) => student !== match),
+    );
     const isSelected = row.selectionOverride ?? match === null;
     return {
       ...row,
       match,
       isRepeatedName: rowsByName.get(foldedName)?.[0] !== row,
       isSelected,
-      errorMessage: isSelected ? validateRow(row) : null,
+      nameError: isSelected ? getNameError(row.name) : null,
     };
   });
 }
 
 /** Returns the students to write: new ones, and archived matches to unarchive. */
-export function getImportedStudents(items: readonly ImportItem[], groupName: string | null): StudentInput[] {
+export function getImportedStudents(
+  items: readonly ImportItem[],
+  groupName: string | null,
+): StudentInput[] {
   return items.flatMap(({ id, name, grade, match, isSelected }) => {
     if (!isSelected || grade === null) return [];
     if (match !== null && isUnarchiving({ match })) {

@@ -29,15 +29,25 @@ export interface RosterTable {
 function splitRows(text: string, delimiter: string, maxRowCount = 0): Omit<RosterTable, 'columns'> {
   // Papa Parse recognizes a quoted cell only if no space precedes the quotation mark.
   const unpaddedText = text.replace(new RegExp(`(^|[${delimiter}]) +"`, 'gm'), '$1"');
-  const { data, errors } = Papa.parse<string[]>(unpaddedText, { delimiter, newline: '\n', preview: maxRowCount });
+  const { data, errors } = Papa.parse<string[]>(unpaddedText, {
+    delimiter,
+    newline: '\n',
+    preview: maxRowCount,
+  });
   const rows = data
-    .map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(collapseWhitespace), isHeading: false }))
+    .map((cells, index) => ({
+      rowNumber: index + 1,
+      cells: cells.map(collapseWhitespace),
+      isHeading: false,
+    }))
     .filter((row) => row.cells.some(Boolean));
   return { rows, malformedRowNumber: errors[0] ? (errors[0].row ?? 0) + 1 : null };
 }
 
 /** Returns the first of the rows that have the most recognized column headers. */
-function findHeader(rows: RosterRow[]): { row: RosterRow; columns: RosterColumns; score: number } | null {
+function findHeader(
+  rows: RosterRow[],
+): { row: RosterRow; columns: RosterColumns; score: number } | null {
   let header = null;
   for (const row of rows.slice(0, SAMPLE_ROW_COUNT)) {
     const columns = readHeaderColumns(row.cells);
@@ -62,14 +72,18 @@ function chooseDelimiter(text: string): string {
     return { delimiter, score: headerScore * 2 + (splitRowCount * 2 >= rows.length ? 1 : 0) };
   });
   const maxScore = Math.max(...candidates.map(({ score }) => score));
-  return maxScore === 0 ? ',' : (candidates.find(({ score }) => score === maxScore)?.delimiter ?? ',');
+  return maxScore === 0
+    ? ','
+    : (candidates.find(({ score }) => score === maxScore)?.delimiter ?? ',');
 }
 
 /** Rejoins an unquoted "Last, First" that made a row longer than its header. */
 function rejoinFullName(cells: string[], nameIndex: number, headerCellCount: number): string[] {
   const endIndex = nameIndex + 1 + Math.max(0, cells.findLastIndex(Boolean) + 1 - headerCellCount);
   const nameCells = cells.slice(nameIndex, endIndex);
-  const isSplitName = nameCells.slice(1).every((cell) => isNameLike(cell) && parseGradeText(cell) === null);
+  const isSplitName = nameCells
+    .slice(1)
+    .every((cell) => isNameLike(cell) && parseGradeText(cell) === null);
   return isSplitName ? cells.toSpliced(nameIndex, nameCells.length, nameCells.join(', ')) : cells;
 }
 
@@ -80,7 +94,10 @@ function readHeadedRows(rows: RosterRow[], header: RosterRow, columns: RosterCol
     .map((row) => ({
       rowNumber: row.rowNumber,
       isHeading: row.rowNumber < header.rowNumber || foldText(row.cells.join(' ')) === headerText,
-      cells: columns.fullName === undefined ? row.cells : rejoinFullName(row.cells, columns.fullName, header.cells.length),
+      cells:
+        columns.fullName === undefined
+          ? row.cells
+          : rejoinFullName(row.cells, columns.fullName, header.cells.length),
     }));
 }
 
@@ -93,7 +110,10 @@ function isHeadingRow({ cells }: RosterRow): boolean {
 /** Returns whether `cells` is a list such as "Mia Tran, Noah Bell, Zoe Kim". */
 function isInlineNameList(cells: string[]): boolean {
   const names = cells.map(removeListDecoration).filter(Boolean);
-  return names.length > 2 && names.every((name) => isNameLike(name) && !isNameSuffix(name) && parseGradeText(name) === null);
+  return (
+    names.length > 2 &&
+    names.every((name) => isNameLike(name) && !isNameSuffix(name) && parseGradeText(name) === null)
+  );
 }
 
 export function readRosterTable(text: string): RosterTable {
@@ -101,7 +121,11 @@ export function readRosterTable(text: string): RosterTable {
   const { rows, malformedRowNumber } = splitRows(text, delimiter);
   const header = findHeader(rows);
   if (header) {
-    return { rows: readHeadedRows(rows, header.row, header.columns), columns: header.columns, malformedRowNumber };
+    return {
+      rows: readHeadedRows(rows, header.row, header.columns),
+      columns: header.columns,
+      malformedRowNumber,
+    };
   }
 
   const [firstRow] = rows;
@@ -111,10 +135,18 @@ export function readRosterTable(text: string): RosterTable {
   }
 
   const markedRows = rows.map((row) => ({ ...row, isHeading: isHeadingRow(row) }));
-  const sampleCells = markedRows.filter((row) => !row.isHeading).slice(0, 200).map((row) => row.cells);
+  const sampleCells = markedRows
+    .filter((row) => !row.isHeading)
+    .slice(0, 200)
+    .map((row) => row.cells);
   // A comma that is typed as punctuation means "Last, First". Separate cells mean first, then last.
   const isLastNameFirst =
     delimiter === ',' &&
-    (/\p{L}, +\p{L}/u.test(text) || sampleCells.every((cells) => cells.filter(Boolean).length <= 2));
-  return { rows: markedRows, columns: inferColumns(sampleCells, isLastNameFirst), malformedRowNumber };
+    (/\p{L}, +\p{L}/u.test(text) ||
+      sampleCells.every((cells) => cells.filter(Boolean).length <= 2));
+  return {
+    rows: markedRows,
+    columns: inferColumns(sampleCells, isLastNameFirst),
+    malformedRowNumber,
+  };
 }

@@ -41,7 +41,9 @@ export function listTrendStatistics(trend: TrendSummary, primarySpeed: SpeedUnit
   return [
     { label: 'Mean accuracy', value: formatAccuracy(trend.meanAccuracy) },
     {
-      label: textLevelChange ? `Points, level ${textLevelChange.from} to ${textLevelChange.to}` : 'Change, points',
+      label: textLevelChange
+        ? `Points, level ${textLevelChange.from} to ${textLevelChange.to}`
+        : 'Change, points',
       value: change ? formatSignedNumber(change.accuracyChange, 1) : MISSING_VALUE,
       tone: change?.tone,
     },

@@ -18,7 +18,9 @@ export function getLatestLevel(student: StudentSummary): LatestLevel {
   return student.latestAssessment?.level ?? 'notAssessed';
 }
 
-export function countLatestLevels(students: readonly StudentSummary[]): Record<LatestLevel, number> {
+export function countLatestLevels(
+  students: readonly StudentSummary[],
+): Record<LatestLevel, number> {
   const counts = { independent: 0, instructional: 0, frustrational: 0, notAssessed: 0 };
   for (const student of students) counts[getLatestLevel(student)] += 1;
   return counts;
@@ -39,7 +41,7 @@ export function listOverdueStudents(
   now: Date,
 ): StudentSummary[] {
   const overdueStudents = sortStudents(
-    students.filter((student) => isActive(student) && isOverdue(student, now)),
+    filterStudents(students, { status: 'overdue', groupName: null }, now),
     'lastAssessed',
   );
   return [
@@ -98,4 +100,25 @@ export function listGroupNames(students: readonly Student[]): string[] {
 export function findStudentsByName<T extends Student>(students: readonly T[], name: string): T[] {
   const foldedName = foldText(name);
   return students.filter((student) => foldText(student.name) === foldedName);
+}
+
+export type StudentStatus = 'active' | 'overdue' | 'archived';
+
+export const STUDENT_STATUS_LABELS: Record<StudentStatus, string> = {
+  active: 'All students',
+  overdue: 'Due',
+  archived: 'Archived',
+};
+
+export function filterStudents(
+  students: readonly StudentSummary[],
+  filter: { status: StudentStatus; groupName: string | null },
+  now: Date,
+): StudentSummary[] {
+  return students.filter(
+    (student) =>
+      isActive(student) === (filter.status !== 'archived') &&
+      (filter.status !== 'overdue' || isOverdue(student, now)) &&
+      (filter.groupName === null || student.groupName === filter.groupName),
+  );
 }

@@ -20,7 +20,9 @@ const PRINTABLE_ASCII = /^[ -~\n]*$/;
 function foldToAscii(text: string): string {
   const withoutMarks = text.normalize('NFD').replace(/\p{M}/gu, '');
   // removeAccents maps the letters that have no decomposition, such as đ, ł and ø.
-  return removeAccents(withoutMarks).replace(/[‘’ʻʼ]/g, "'").replace(/[“”]/g, '"');
+  return removeAccents(withoutMarks)
+    .replace(/[‘’ʻʼ]/g, "'")
+    .replace(/[“”]/g, '"');
 }
 
 /** Returns the form in which text is matched: lower case, no accents, single spaces. */

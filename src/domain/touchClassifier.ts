@@ -13,9 +13,7 @@ export type TouchInput =
   | { kind: 'tick'; timeMs: number };
 
 export type TouchCommand =
-  | { kind: 'mark'; markType: MarkType; startMs: number }
-  | { kind: 'undo' }
-  | { kind: 'pause' };
+  { kind: 'mark'; markType: MarkType; startMs: number } | { kind: 'undo' } | { kind: 'pause' };
 
 export interface TrackedTouch {
   id: number;
@@ -45,7 +43,9 @@ function isLongPress(touch: TrackedTouch, timeMs: number): boolean {
 }
 
 function isInSameGroup(touch: TrackedTouch, other: TrackedTouch): boolean {
-  return touch === other || (touch.groupStartMs !== null && touch.groupStartMs === other.groupStartMs);
+  return (
+    touch === other || (touch.groupStartMs !== null && touch.groupStartMs === other.groupStartMs)
+  );
 }
 
 function consumeGroup(touches: TrackedTouch[], member: TrackedTouch): TrackedTouch[] {

@@ -1,6 +1,12 @@
 import { getLastItem, sumValues, type NonEmptyArray } from './collections';
 import { formatSignedNumber } from './formatting';
-import { calculateMeanAccuracy, calculateScores, divideAndRound, sumAccuracy, type Scores } from './scoring';
+import {
+  calculateMeanAccuracy,
+  calculateScores,
+  divideAndRound,
+  sumAccuracy,
+  type Scores,
+} from './scoring';
 import type { Assessment, Level, ReadingCounts } from './types';
 
 export const MIN_TREND_RECORD_COUNT = 2;
@@ -82,7 +88,11 @@ export function calculateMeanSpeeds(records: readonly ReadingCounts[]): MeanSpee
     const scaledSum = sumValues(scores.map((score) => Math.round((score[key] ?? 0) * scale)));
     return divideAndRound(scaledSum, scores.length) / scale;
   }
-  return { wpm: calculateMean('wpm', 1), wps: calculateMean('wps', 100), wcpm: calculateMean('wcpm', 1) };
+  return {
+    wpm: calculateMean('wpm', 1),
+    wps: calculateMean('wps', 100),
+    wcpm: calculateMean('wcpm', 1),
+  };
 }
 
 export interface TrendSummary {
@@ -98,6 +108,8 @@ export function summarizeTrend(records: NonEmptyArray<ScoredRecord>): TrendSumma
     meanAccuracy: calculateMeanAccuracy(sumAccuracy(records)),
     meanSpeeds: calculateMeanSpeeds(records),
     change:
-      records.length < MIN_TREND_RECORD_COUNT ? null : compareRecords(getLastItem(records), records[0]),
+      records.length < MIN_TREND_RECORD_COUNT
+        ? null
+        : compareRecords(getLastItem(records), records[0]),
   };
 }

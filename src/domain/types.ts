@@ -67,7 +67,10 @@ export interface AssessmentWithStudent extends Assessment {
   studentName: string;
 }
 
-export type LatestAssessment = Pick<Assessment, 'assessedAt' | 'accuracy' | 'level' | 'textLevel' | 'studentGrade'>;
+export type LatestAssessment = Pick<
+  Assessment,
+  'assessedAt' | 'accuracy' | 'level' | 'textLevel' | 'studentGrade'
+>;
 
 export interface StudentSummary extends Student {
   latestAssessment: LatestAssessment | null;

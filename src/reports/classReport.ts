@@ -1,8 +1,17 @@
 import { formatDate } from '@/domain/dates';
 import { compareWithNorms, formatPercentileRange } from '@/domain/fluencyNorms';
 import {
-  formatAccuracy, formatCount, formatGradeAndGroup, formatLevelAtText, formatOptionalInteger, formatSpeed, joinDetails,
-  LATEST_LEVEL_LABELS, MISSING_VALUE, RANGE_FILTER_LABELS, SPEED_UNIT_LABELS,
+  formatAccuracy,
+  formatCount,
+  formatGradeAndGroup,
+  formatLevelAtText,
+  formatOptionalInteger,
+  formatSpeed,
+  joinDetails,
+  LATEST_LEVEL_LABELS,
+  MISSING_VALUE,
+  RANGE_FILTER_LABELS,
+  SPEED_UNIT_LABELS,
 } from '@/domain/formatting';
 import { calculateScores } from '@/domain/scoring';
 import { countLatestLevels } from '@/domain/studentList';
@@ -19,11 +28,17 @@ export interface StudentRecords {
   records: Assessment[];
 }
 
-function buildSummaryRow({ student, records: [latest] }: StudentRecords, options: ReportOptions): ReportTableRow {
+function buildSummaryRow(
+  { student, records: [latest] }: StudentRecords,
+  options: ReportOptions,
+): ReportTableRow {
   const row = { title: student.name, subtitle: '', note: null };
   const gradeAndGroup = formatGradeAndGroup(student);
   if (!latest) {
-    return { ...row, cells: [gradeAndGroup, 'Not assessed', ...Array<string>(5).fill(MISSING_VALUE)] };
+    return {
+      ...row,
+      cells: [gradeAndGroup, 'Not assessed', ...Array<string>(5).fill(MISSING_VALUE)],
+    };
   }
   const scores = calculateScores(latest);
   const { band } = compareWithNorms(latest);
@@ -41,11 +56,27 @@ function buildSummaryRow({ student, records: [latest] }: StudentRecords, options
   };
 }
 
-export function buildClassSummaryReport(entries: StudentRecords[], scopeLabel: string, options: ReportOptions): Report {
+export function buildClassSummaryReport(
+  entries: StudentRecords[],
+  scopeLabel: string,
+  options: ReportOptions,
+): Report {
   const title = 'Class summary';
   const levelCounts = countLatestLevels(entries.map((entry) => entry.student));
-  const columns = ['Student', 'Grade', 'Date', 'Accuracy', 'Level', SPEED_UNIT_LABELS[options.primarySpeed], 'WCPM', 'Percentile'];
-  const statistics = LATEST_LEVELS.map((level) => ({ label: LATEST_LEVEL_LABELS[level], value: String(levelCounts[level]) }));
+  const columns = [
+    'Student',
+    'Grade',
+    'Date',
+    'Accuracy',
+    'Level',
+    SPEED_UNIT_LABELS[options.primarySpeed],
+    'WCPM',
+    'Percentile',
+  ];
+  const statistics = LATEST_LEVELS.map((level) => ({
+    label: LATEST_LEVEL_LABELS[level],
+    value: String(levelCounts[level]),
+  }));
   return {
     fileNameParts: [title],
     sections: [
@@ -55,7 +86,11 @@ export function buildClassSummaryReport(entries: StudentRecords[], scopeLabel: s
         subtitle: joinDetails(scopeLabel, formatCount(entries.length, 'student')),
         blocks: [
           { kind: 'statistics', statistics },
-          ...buildTableBlocks('Latest reading', columns, entries.map((entry) => buildSummaryRow(entry, options))),
+          ...buildTableBlocks(
+            'Latest reading',
+            columns,
+            entries.map((entry) => buildSummaryRow(entry, options)),
+          ),
           buildKeyBlock(entries.flatMap((entry) => entry.records.slice(0, 1))),
         ],
       },
@@ -67,6 +102,8 @@ export function buildClassSummaryReport(entries: StudentRecords[], scopeLabel: s
 export function buildBatchReport(entries: StudentRecords[], options: ReportOptions): Report {
   return {
     fileNameParts: ['Conference pack'],
-    sections: entries.map(({ student, records }) => buildStudentSection(student, records, RANGE_FILTER_LABELS.last10, options)),
+    sections: entries.map(({ student, records }) =>
+      buildStudentSection(student, records, RANGE_FILTER_LABELS.last10, options),
+    ),
   };
 }

@@ -1,7 +1,11 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
-import { compareWithNorms, formatPercentileRange, NORMS_SHORT_CITATION } from '@/domain/fluencyNorms';
+import {
+  compareWithNorms,
+  formatPercentileRange,
+  NORMS_SHORT_CITATION,
+} from '@/domain/fluencyNorms';
 import { LEVEL_LABELS, orderSpeedUnits, SPEED_UNIT_LABELS } from '@/domain/formatting';
 import { processInBatches, type ProgressListener } from '@/domain/progress';
 import { getPassage } from '@/domain/records';
@@ -29,10 +33,25 @@ function encodeCsv(text: string): Uint8Array {
 
 function listRecordHeaders(options: CsvOptions): string[] {
   return [
-    'Date', 'Mode', 'Passage', 'Text level', 'Passage words', 'Words read', 'Errors', 'Self-corrections', 'Accuracy (%)', 'Level',
-    'Error rate (1:n)', 'SC rate (1:n)', 'Duration (s)',
+    'Date',
+    'Mode',
+    'Passage',
+    'Text level',
+    'Passage words',
+    'Words read',
+    'Errors',
+    'Self-corrections',
+    'Accuracy (%)',
+    'Level',
+    'Error rate (1:n)',
+    'SC rate (1:n)',
+    'Duration (s)',
     ...orderSpeedUnits(options.primarySpeed).map((unit) => SPEED_UNIT_LABELS[unit]),
-    'WCPM', 'One-minute check', 'First reading at grade level', `Percentile band, ${NORMS_SHORT_CITATION}`, 'Median WCPM',
+    'WCPM',
+    'One-minute check',
+    'First reading at grade level',
+    `Percentile band, ${NORMS_SHORT_CITATION}`,
+    'Median WCPM',
     ...(options.includesNotes ? ['Notes'] : []),
   ];
 }
@@ -75,7 +94,13 @@ export async function buildAssessmentsCsv(
   await processInBatches(
     records,
     (batch) => {
-      text += formatRows(batch.map((record) => [record.studentName, record.studentGrade, ...listRecordCells(record, options)]));
+      text += formatRows(
+        batch.map((record) => [
+          record.studentName,
+          record.studentGrade,
+          ...listRecordCells(record, options),
+        ]),
+      );
     },
     onProgress,
   );
@@ -83,7 +108,10 @@ export async function buildAssessmentsCsv(
 }
 
 /** One header row, then one row for each student, with the latest record if there is one. */
-export function buildClassSummaryCsv(entries: readonly StudentRecords[], options: CsvOptions): Uint8Array {
+export function buildClassSummaryCsv(
+  entries: readonly StudentRecords[],
+  options: CsvOptions,
+): Uint8Array {
   const recordHeaders = listRecordHeaders(options);
   const rows = entries.map(({ student, records: [latest] }) => [
     student.name,

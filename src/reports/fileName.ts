@@ -11,6 +11,10 @@ function sanitizePart(part: string): string {
 }
 
 /** Returns, for example, "Mia T - Reading report - 2027-01-12.pdf". */
-export function buildFileName(parts: readonly string[], date: Date, extension: 'pdf' | 'csv' | 'json'): string {
+export function buildFileName(
+  parts: readonly string[],
+  date: Date,
+  extension: 'pdf' | 'csv' | 'json',
+): string {
   return `${[...parts.map(sanitizePart).filter(Boolean), formatFileDate(date)].join(' - ')}.${extension}`;
 }

@@ -41,7 +41,9 @@ function renderHeading(heading: string | undefined, caption?: string): Html | nu
 }
 
 function renderChart(series: ChartSeries, width: number): Html {
-  const legend = series.legend.map(({ symbol, label }) => markup`<span><b>${LEGEND_SYMBOLS[symbol]}</b> ${label}</span>`);
+  const legend = series.legend.map(
+    ({ symbol, label }) => markup`<span><b>${LEGEND_SYMBOLS[symbol]}</b> ${label}</span>`,
+  );
   return markup`<figure>
     <h2>${series.title}</h2>
     ${new Html(renderChartSvg(series, width, CHART_HEIGHT))}
@@ -51,7 +53,9 @@ function renderChart(series: ChartSeries, width: number): Html {
 
 function renderTableRow(row: ReportTableRow): Html {
   const noteRow =
-    row.note === null ? null : markup`<tr><td class="note text muted" colspan="${row.cells.length + 1}">${row.note}</td></tr>`;
+    row.note === null
+      ? null
+      : markup`<tr><td class="note text muted" colspan="${row.cells.length + 1}">${row.note}</td></tr>`;
   return markup`<tbody><tr>
     <td><b>${row.title}</b><div class="muted">${row.subtitle}</div></td>
     ${row.cells.map((cell) => markup`<td>${cell}</td>`)}
@@ -66,7 +70,10 @@ function renderBlockContent(block: ReportBlock): Html {
         <div class="score-details"><h2>${block.title}</h2>${block.lines.map((line) => markup`<p>${line}</p>`)}</div>
       </div>`;
     case 'statistics': {
-      const tiles = block.statistics.map(({ label, value }) => markup`<div class="tile"><b>${value}</b><span class="muted">${label}</span></div>`);
+      const tiles = block.statistics.map(
+        ({ label, value }) =>
+          markup`<div class="tile"><b>${value}</b><span class="muted">${label}</span></div>`,
+      );
       return markup`${renderHeading(block.heading, block.caption)}
         <div class="tiles">${tiles}</div>
         ${block.summary === undefined ? null : markup`<p class="summary">${block.summary}</p>`}`;
@@ -76,7 +83,9 @@ function renderBlockContent(block: ReportBlock): Html {
       return markup`<div class="charts">${block.charts.map((chart) => renderChart(chart, width))}</div>`;
     }
     case 'definitions': {
-      const entries = block.entries.map(({ term, description }) => markup`<dt>${term}</dt><dd class="muted">${description}</dd>`);
+      const entries = block.entries.map(
+        ({ term, description }) => markup`<dt>${term}</dt><dd class="muted">${description}</dd>`,
+      );
       return markup`${renderHeading(block.heading)}<dl>${entries}</dl>`;
     }
     case 'paragraph':

@@ -16,13 +16,25 @@ export function buildKeyBlock(records: readonly AssessmentInput[]): ReportBlock 
   const standards = [...new Set(records.flatMap(listFluencyStandards))].sort(compareText);
   const hasPercentile = records.some((record) => compareWithNorms(record).band !== null);
   const entries = [
-    { term: 'Accuracy', description: 'The share of words read correctly. It often dips when a child moves to a harder text.' },
+    {
+      term: 'Accuracy',
+      description:
+        'The share of words read correctly. It often dips when a child moves to a harder text.',
+    },
     ...LEVELS.map((level) => ({
       term: LEVEL_LABELS[level],
       description: `${LEVEL_RANGE_LABELS[level]}. ${LEVEL_MEANINGS[level]}`,
     })),
-    { term: 'Rates', description: 'Error rate 1:20 is one error in 20 words. SC rate 1:4 means the child self-corrected one mistake in four.' },
-    { term: 'Speed', description: 'WPM is words per minute, WPS words per second, and WCPM words correct per minute.' },
+    {
+      term: 'Rates',
+      description:
+        'Error rate 1:20 is one error in 20 words. SC rate 1:4 means the child self-corrected one mistake in four.',
+    },
+    {
+      term: 'Speed',
+      description:
+        'WPM is words per minute, WPS words per second, and WCPM words correct per minute.',
+    },
   ];
   if (hasPercentile) {
     entries.push({
@@ -31,7 +43,10 @@ export function buildKeyBlock(records: readonly AssessmentInput[]): ReportBlock 
     });
   }
   if (standards.length > 0) {
-    entries.push({ term: 'Common Core', description: `Evidence for ${standards.join(', ')} (reading fluency).` });
+    entries.push({
+      term: 'Common Core',
+      description: `Evidence for ${standards.join(', ')} (reading fluency).`,
+    });
   }
   return { kind: 'definitions', heading: 'How to read this report', entries };
 }

@@ -13,7 +13,13 @@ export interface ReportTableRow {
 /** The unit of pagination: a block is kept on one page. */
 export type ReportBlock =
   | { kind: 'score'; accuracyText: string; level: Level; title: string; lines: string[] }
-  | { kind: 'statistics'; heading?: string; caption?: string; statistics: Statistic[]; summary?: string }
+  | {
+      kind: 'statistics';
+      heading?: string;
+      caption?: string;
+      statistics: Statistic[];
+      summary?: string;
+    }
   | { kind: 'charts'; charts: ChartSeries[] }
   | { kind: 'definitions'; heading: string; entries: { term: string; description: string }[] }
   | { kind: 'paragraph'; heading?: string; text: string }

@@ -11,7 +11,9 @@ const NOTE_CHARACTERS_PER_LINE = 105;
 
 function countLines(text: string | null, charactersPerLine: number): number {
   if (!text) return 0;
-  return text.split('\n').reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / charactersPerLine)), 0);
+  return text
+    .split('\n')
+    .reduce((sum, line) => sum + Math.max(1, Math.ceil(line.length / charactersPerLine)), 0);
 }
 
 function estimateRowHeight(row: ReportTableRow): number {
@@ -23,7 +25,11 @@ function estimateRowHeight(row: ReportTableRow): number {
 }
 
 /** Splits `rows` into tables that each fit a page, because WebKit does not repeat a header row. */
-export function buildTableBlocks(heading: string, columns: string[], rows: ReportTableRow[]): ReportBlock[] {
+export function buildTableBlocks(
+  heading: string,
+  columns: string[],
+  rows: ReportTableRow[],
+): ReportBlock[] {
   const pages: { rows: ReportTableRow[]; startIndex: number; height: number }[] = [];
   for (const [index, row] of rows.entries()) {
     const height = estimateRowHeight(row);
@@ -37,6 +43,11 @@ export function buildTableBlocks(heading: string, columns: string[], rows: Repor
   }
   return pages.map((page) => {
     const range = `${page.startIndex + 1}–${page.startIndex + page.rows.length} of ${formatInteger(rows.length)}`;
-    return { kind: 'table', heading: pages.length > 1 ? `${heading} (${range})` : heading, columns, rows: page.rows };
+    return {
+      kind: 'table',
+      heading: pages.length > 1 ? `${heading} (${range})` : heading,
+      columns,
+      rows: page.rows,
+    };
   });
 }

@@ -1,18 +1,45 @@
 import { buildAccuracySeries, buildWcpmSeries } from '@/domain/chartSeries';
 import { getLastItem, isNonEmpty, type NonEmptyArray } from '@/domain/collections';
 import { formatDate, formatDateTime } from '@/domain/dates';
-import { compareWithNorms, formatPercentileBand, formatPercentileRange } from '@/domain/fluencyNorms';
 import {
-  formatAccuracy, formatCount, formatGrade, formatInteger, formatLevelAtText, formatOptionalInteger, formatPassageTitle,
-  formatSpeed, formatTextLevel, formatWordsRead, joinDetails, MISSING_VALUE, SPEED_UNIT_LABELS,
+  compareWithNorms,
+  formatPercentileBand,
+  formatPercentileRange,
+} from '@/domain/fluencyNorms';
+import {
+  formatAccuracy,
+  formatCount,
+  formatGrade,
+  formatInteger,
+  formatLevelAtText,
+  formatOptionalInteger,
+  formatPassageTitle,
+  formatSpeed,
+  formatTextLevel,
+  joinDetails,
+  MISSING_VALUE,
+  SPEED_UNIT_LABELS,
 } from '@/domain/formatting';
+import { formatCounts } from '@/domain/recordText';
 import { calculateScores } from '@/domain/scoring';
 import { listRecordStatistics, listTrendStatistics } from '@/domain/statistics';
-import { describeChange, NEXT_STEP_BY_LEVEL, summarizeTrend, TOO_FEW_RECORDS_MESSAGE, type ScoredRecord } from '@/domain/trends';
+import {
+  describeChange,
+  NEXT_STEP_BY_LEVEL,
+  summarizeTrend,
+  TOO_FEW_RECORDS_MESSAGE,
+  type ScoredRecord,
+} from '@/domain/trends';
 import type { Student } from '@/domain/types';
 
 import { buildKeyBlock } from './reportKey';
-import type { Report, ReportBlock, ReportOptions, ReportSection, ReportTableRow } from './reportModel';
+import type {
+  Report,
+  ReportBlock,
+  ReportOptions,
+  ReportSection,
+  ReportTableRow,
+} from './reportModel';
 import { buildTableBlocks } from './reportTables';
 
 const REPORT_LABEL = 'Reading report';
@@ -24,10 +51,16 @@ function buildRecordBlocks(record: ScoredRecord, options: ReportOptions): Report
       kind: 'score',
       accuracyText: formatAccuracy(record.accuracy),
       level: record.level,
-      title: joinDetails(formatPassageTitle(record.passageTitle), formatTextLevel(record.textLevel)),
+      title: joinDetails(
+        formatPassageTitle(record.passageTitle),
+        formatTextLevel(record.textLevel),
+      ),
       lines: [
-        joinDetails(formatDateTime(record.assessedAt), record.timeLimitMs !== null && 'One-minute check'),
-        joinDetails(formatWordsRead(record), formatCount(record.errors, 'error'), formatCount(record.selfCorrections, 'self-correction')),
+        joinDetails(
+          formatDateTime(record.assessedAt),
+          record.timeLimitMs !== null && 'One-minute check',
+        ),
+        formatCounts(record),
         NEXT_STEP_BY_LEVEL[record.level],
       ],
     },
@@ -45,9 +78,15 @@ function buildRecordBlocks(record: ScoredRecord, options: ReportOptions): Report
   return blocks;
 }
 
-function buildTrendBlocks(records: NonEmptyArray<ScoredRecord>, caption: string, options: ReportOptions): ReportBlock[] {
+function buildTrendBlocks(
+  records: NonEmptyArray<ScoredRecord>,
+  caption: string,
+  options: ReportOptions,
+): ReportBlock[] {
   const trend = summarizeTrend(records);
-  const charts = [buildAccuracySeries(records), buildWcpmSeries(records)].filter((chart) => chart !== null);
+  const charts = [buildAccuracySeries(records), buildWcpmSeries(records)].filter(
+    (chart) => chart !== null,
+  );
   const summaryBlock: ReportBlock = {
     kind: 'statistics',
     heading: 'Trend',
@@ -83,11 +122,18 @@ function buildRecordRow(record: ScoredRecord, options: ReportOptions): ReportTab
 }
 
 function formatDateRange(records: NonEmptyArray<ScoredRecord>): string {
-  const dates = new Set([getLastItem(records), records[0]].map((record) => formatDate(record.assessedAt)));
+  const dates = new Set(
+    [getLastItem(records), records[0]].map((record) => formatDate(record.assessedAt)),
+  );
   return [...dates].join(' – ');
 }
 
-function buildSection(student: Student, records: ScoredRecord[], blocks: ReportBlock[], options: ReportOptions): ReportSection {
+function buildSection(
+  student: Student,
+  records: ScoredRecord[],
+  blocks: ReportBlock[],
+  options: ReportOptions,
+): ReportSection {
   return {
     label: joinDetails(REPORT_LABEL, formatDate(options.now)),
     title: student.name,
@@ -98,33 +144,79 @@ function buildSection(student: Student, records: ScoredRecord[], blocks: ReportB
 }
 
 /** Covers `records`, newest first. `rangeLabel` names the filter that selected them. */
-export function buildStudentSection(student: Student, records: ScoredRecord[], rangeLabel: string, options: ReportOptions): ReportSection {
+export function buildStudentSection(
+  student: Student,
+  records: ScoredRecord[],
+  rangeLabel: string,
+  options: ReportOptions,
+): ReportSection {
   if (!isNonEmpty(records)) {
-    return buildSection(student, records, [{ kind: 'paragraph', text: 'No assessments in this range.' }], options);
+    return buildSection(
+      student,
+      records,
+      [{ kind: 'paragraph', text: 'No assessments in this range.' }],
+      options,
+    );
   }
-  const caption = joinDetails(rangeLabel, formatCount(records.length, 'assessment'), formatDateRange(records));
-  const columns = ['Date and passage', 'Accuracy', 'Level', 'Words', 'Errors (rate)', 'SC (rate)', SPEED_UNIT_LABELS[options.primarySpeed], 'WCPM', 'Percentile'];
+  const caption = joinDetails(
+    rangeLabel,
+    formatCount(records.length, 'assessment'),
+    formatDateRange(records),
+  );
+  const columns = [
+    'Date and passage',
+    'Accuracy',
+    'Level',
+    'Words',
+    'Errors (rate)',
+    'SC (rate)',
+    SPEED_UNIT_LABELS[options.primarySpeed],
+    'WCPM',
+    'Percentile',
+  ];
   const rows = records.map((record) => buildRecordRow(record, options));
   const blocks = [
     ...buildRecordBlocks(records[0], options),
     ...buildTrendBlocks(records, caption, options),
     buildKeyBlock(records),
-    ...(records.length > 1 ? buildTableBlocks(`Assessments of ${student.name}`, columns, rows) : []),
+    ...(records.length > 1
+      ? buildTableBlocks(`Assessments of ${student.name}`, columns, rows)
+      : []),
   ];
   return buildSection(student, records, blocks, options);
 }
 
-export function buildStudentReport(student: Student, records: ScoredRecord[], rangeLabel: string, options: ReportOptions): Report {
-  return { fileNameParts: [student.name, REPORT_LABEL], sections: [buildStudentSection(student, records, rangeLabel, options)] };
+export function buildStudentReport(
+  student: Student,
+  records: ScoredRecord[],
+  rangeLabel: string,
+  options: ReportOptions,
+): Report {
+  return {
+    fileNameParts: [student.name, REPORT_LABEL],
+    sections: [buildStudentSection(student, records, rangeLabel, options)],
+  };
 }
 
 /** Covers `record`. Its trend also includes `previousRecords`, newest first. */
-export function buildRecordReport(student: Student, record: ScoredRecord, previousRecords: ScoredRecord[], options: ReportOptions): Report {
+export function buildRecordReport(
+  student: Student,
+  record: ScoredRecord,
+  previousRecords: ScoredRecord[],
+  options: ReportOptions,
+): Report {
   const records: NonEmptyArray<ScoredRecord> = [record, ...previousRecords];
   const caption =
     records.length === 1
       ? 'This is the first assessment'
       : `The ${records.length} latest assessments, up to and including this one`;
-  const blocks = [...buildRecordBlocks(record, options), ...buildTrendBlocks(records, caption, options), buildKeyBlock(records)];
-  return { fileNameParts: [student.name, REPORT_LABEL], sections: [buildSection(student, records, blocks, options)] };
+  const blocks = [
+    ...buildRecordBlocks(record, options),
+    ...buildTrendBlocks(records, caption, options),
+    buildKeyBlock(records),
+  ];
+  return {
+    fileNameParts: [student.name, REPORT_LABEL],
+    sections: [buildSection(student, records, blocks, options)],
+  };
 }

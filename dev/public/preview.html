@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>ReadTally preview</title>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script src="/dev/index.bundle?platform=web&dev=true&hot=false&lazy=true" defer></script>
+  </body>
+</html>

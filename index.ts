@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { nativeServices } from '@/services/nativeServices';
+
+void preventAutoHideAsync();
+registerRootComponent(() => createElement(App, { services: nativeServices }));

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { ListRow } from '@/components/ui/ListRow';
+import { formatDaysAgo } from '@/domain/dates';
+import { formatLevelAtText, joinDetails } from '@/domain/formatting';
+import type { StudentSummary } from '@/domain/types';
+
+interface OverdueRowProps {
+  student: StudentSummary;
+  now: Date;
+  onAssess(): void;
+}
+
+export function OverdueRow({ student, now, onAssess }: OverdueRowProps): ReactElement {
+  const latest = student.latestAssessment;
+  return (
+    <ListRow
+      title={student.name}
+      subtitle={
+        latest
+          ? joinDetails(
+              formatLevelAtText(latest.level, latest.textLevel),
+              formatDaysAgo(latest.assessedAt, now),
+            )
+          : 'Not assessed yet'
+      }
+      leading={<Avatar name={student.name} />}
+      detail={
+        <Button
+          isCompact
+          variant="secondary"
+          title="Assess"
+          label={`Assess ${student.name}`}
+          onPress={onAssess}
+        />
+      }
+    />
+  );
+}

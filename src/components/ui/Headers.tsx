@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Stack';
+
+interface StackHeaderProps {
+  title?: string;
+  isOnHero?: boolean;
+  action?: ReactNode;
+}
+
+/** The bar of a pushed screen, with its Back button. */
+export function StackHeader({ title, isOnHero, action }: StackHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Row style={[styles.stackHeader, { marginTop: insets.top }]}>
+      <IconButton
+        label="Back"
+        icon={ChevronLeft}
+        variant={isOnHero ? 'onHero' : 'plain'}
+        onPress={() => navigation.goBack()}
+      />
+      <Column isFlexible>
+        {title !== undefined && (
+          <AppText
+            role="heading"
+            variant="section"
+            color={isOnHero ? 'onAccent' : 'text'}
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
+            {title}
+          </AppText>
+        )}
+      </Column>
+      <View style={styles.action}>{action}</View>
+    </Row>
+  );
+}
+
+interface TabHeaderProps {
+  title: string;
+  overline?: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, overline, children }: TabHeaderProps): ReactElement {
+  return (
+    <Row isWrapping isJustified style={styles.tabHeader}>
+      <Column style={styles.shrinking}>
+        {overline !== undefined && (
+          <AppText variant="caption" color="textMuted">
+            {overline}
+          </AppText>
+        )}
+        <AppText role="heading" variant="screenTitle">
+          {title}
+        </AppText>
+      </Column>
+      <Row>{children}</Row>
+    </Row>
+  );
+}
+
+interface SectionHeaderProps {
+  title: string;
+  caption?: string;
+  /** A text button. */
+  children?: ReactNode;
+}
+
+export function SectionHeader({ title, caption, children }: SectionHeaderProps): ReactElement {
+  return (
+    <Row isWrapping isJustified style={styles.sectionHeader}>
+      <AppText role="heading" variant="section" style={styles.shrinking}>
+        {title}
+      </AppText>
+      {caption !== undefined && (
+        <AppText variant="caption" color="textMuted" style={styles.shrinking}>
+          {caption}
+        </AppText>
+      )}
+      {children ? <View style={styles.sectionAction}>{children}</View> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stackHeader: { minHeight: 48, paddingHorizontal: SPACING.xs },
+  action: { minWidth: MIN_TARGET_SIZE, marginRight: SCREEN_PADDING - SPACING.xs - 8 },
+  tabHeader: { minHeight: MIN_TARGET_SIZE },
+  sectionHeader: { rowGap: 0 },
+  // The button's target extends beyond the header, so that it does not add to the header's height.
+  sectionAction: { marginVertical: -10 },
+  shrinking: { flexShrink: 1 },
+});
