@@ -8,7 +8,7 @@ export const firstLaunch: Scenario = async (preview, visitState) => {
   await preview.openTab('History');
   await visitState('history-empty');
   await preview.openTab('Assess');
-  await preview.press('Manual Entry');
+  await preview.openSetup('Manual Entry');
   await visitState('setup');
   await preview.press('Continue');
   await visitState('setup-invalid');
@@ -35,7 +35,7 @@ export const liveSession: Scenario = async (preview, visitState) => {
   await visitState('assess');
   await scrollToEnd(preview);
   await visitState('assess-end');
-  await preview.press('Live Assessment');
+  await preview.openSetup('Live Assessment');
   await preview.choose('Ava Brooks');
   await preview.choose(/^Night Train/);
   await preview.choose('Whole passage');
@@ -70,14 +70,14 @@ export const liveSession: Scenario = async (preview, visitState) => {
   await preview.setFault(null);
   await preview.press('Save Assessment');
   await visitState('saved');
-  await preview.press('Next student');
+  await preview.openSetup('Next student');
   await visitState('next-student');
 };
 
 export const liveLimits: Scenario = async (preview, visitState) => {
   await preview.page.clock.install();
   await preview.launch('data=sample');
-  await preview.press('Live Assessment');
+  await preview.openSetup('Live Assessment');
   await fillSetup(preview, 'Zoe Kim', 'Short list', 3);
   await preview.continueSetup();
   await preview.press('Start');
@@ -90,7 +90,7 @@ export const liveLimits: Scenario = async (preview, visitState) => {
   await preview.openTab('Settings');
   await preview.getControl('switch', 'Show live score').click();
   await preview.openTab('Assess');
-  await preview.press('Live Assessment');
+  await preview.openSetup('Live Assessment');
   await fillSetup(preview, 'Zoe Kim', 'The Old Map', 200);
   await preview.choose('One minute');
   await preview.continueSetup();

@@ -21,5 +21,6 @@ export default defineConfig<PreviewOptions>({
     { name: 'ipad-portrait', use: { device: DEVICES.ipadPortrait, deviceScaleFactor: 1 } },
     { name: 'split-view', use: { device: DEVICES.splitView } },
     { name: 'large-text', use: { device: DEVICES.iphone, fontScale: 2 } },
+    { name: 'reports', testMatch: 'captureReports.ts' },
   ],
 });

@@ -69,7 +69,7 @@ export const edgeCases: Scenario = async (preview, visitState) => {
   await preview.launch('data=edgeCases');
   await scrollToEnd(preview);
   await visitState('assess');
-  await preview.press('Live Assessment');
+  await preview.openSetup('Live Assessment');
   await preview.choose(LONGEST_NAME);
   await preview.choose(/^The Remarkable/);
   await visitState('setup');

@@ -98,7 +98,7 @@ export function createReadingHistory(
     const isOneMinuteCheck = index % 3 === 1 && wpm < wordCount;
     const wordsRead = isOneMinuteCheck ? wpm : wordCount;
     const errorRate =
-      0.125 - ability * 0.06 - progress * 0.035 + (random.nextFraction() - 0.5) * 0.05;
+      0.135 - ability * 0.1 - progress * 0.02 + (random.nextFraction() - 0.5) * 0.05;
     const assessedAt = getSchoolTime(
       random,
       period.startTime + progress * (period.endTime - period.startTime),

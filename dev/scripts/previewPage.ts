@@ -86,6 +86,19 @@ export class PreviewPage {
     await this.getControl('button', name).click();
   }
 
+  /** Presses a button that opens the Setup sheet, and waits until the sheet is at rest. */
+  async openSetup(buttonName: string): Promise<void> {
+    await this.press(buttonName);
+    // Scrolling to a control of a moving sheet would scroll the sheet's clipping container.
+    await this.page.waitForFunction(() => {
+      const bounds = document
+        .querySelector('[role=dialog] [aria-label=Continue]')
+        ?.getBoundingClientRect();
+      return bounds !== undefined && bounds.bottom <= innerHeight;
+    });
+    await this.getControl('button', 'Continue').click({ trial: true });
+  }
+
   async choose(name: string | RegExp): Promise<void> {
     await this.getControl('radio', name).click();
   }

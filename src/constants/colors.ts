@@ -22,6 +22,8 @@ export interface ThemeColors {
   /** For text on `accent`, on a gradient and on a toast. */
   onAccent: string;
   onAccentMuted: string;
+  /** For text on an `onAccent` surface. */
+  accentOnLight: string;
   toastSurface: string;
   destructiveSurface: string;
   shadow: string;
@@ -50,6 +52,7 @@ export const LIGHT_COLORS: ThemeColors = {
   accentSurface: '#EFEAFF',
   onAccent: '#FFFFFF',
   onAccentMuted: '#DDD5FF',
+  accentOnLight: '#5537C4',
   toastSurface: '#241B4D',
   destructiveSurface: '#BE123C',
   shadow: 'rgba(58, 39, 144, 0.07)',
@@ -75,6 +78,7 @@ export const DARK_COLORS: ThemeColors = {
   accentSurface: '#2B2358',
   onAccent: '#FFFFFF',
   onAccentMuted: '#DDD5FF',
+  accentOnLight: '#5537C4',
   toastSurface: '#3A3268',
   destructiveSurface: '#BE123C',
   shadow: 'rgba(0, 0, 0, 0.25)',

@@ -17,6 +17,7 @@ export interface TextVariantStyle {
 const VARIANTS = {
   screenTitle: { fontSize: 28, weight: '700', maxScale: 1.4 },
   title: { fontSize: 22, weight: '700', maxScale: 1.5 },
+  compactTitle: { fontSize: 18, weight: '700', maxScale: 1.5 },
   statistic: { fontSize: 19, weight: '700' },
   section: { fontSize: 17, weight: '600' },
   button: { fontSize: 16, weight: '600', maxScale: 1.6 },
@@ -50,4 +51,11 @@ export function getFontStyle(
   return LETTER_MISSING_FROM_POPPINS.test(text)
     ? { fontFamily: 'System', fontWeight: weight }
     : { fontFamily: FONT_FAMILIES[weight] };
+}
+
+const LONG_NAME_LENGTH = 14;
+
+/** Returns the variant for a student's name as a heading. */
+export function getNameVariant(name: string): TextVariant {
+  return name.length > LONG_NAME_LENGTH ? 'compactTitle' : 'title';
 }

@@ -12,8 +12,9 @@ import type { Level } from './types';
 const DAY_MS = 86_400_000;
 const PLOT_MARGIN = { left: 32, top: 22, right: 4, bottom: 24 };
 const POINT_INSET = 16;
-const MIN_TIME_TICK_SPACING = 56;
-const MIN_MARKER_SPACING = 7;
+const MIN_TIME_TICK_SPACING = 50;
+const MAX_MARKER_RADIUS = 4;
+const MIN_MARKER_RADIUS = 2;
 const MAX_ANNOTATION_LENGTH = 6;
 const ANNOTATION_CHARACTER_WIDTH = 7;
 
@@ -32,8 +33,8 @@ export interface PositionedLabel {
 export interface ChartLayout {
   plot: { left: number; top: number; right: number; bottom: number };
   points: PositionedPoint[];
-  /** False if the points are too dense for each to have a marker. */
-  hasMarkers: boolean;
+  /** Smaller for dense points, and null if they are too dense for markers. */
+  markerRadius: number | null;
   bands: { level: Level; y: number; height: number }[];
   gridLineYs: number[];
   dashedLines: { x1: number; x2: number; y: number }[];
@@ -134,11 +135,12 @@ export function layOutChart(series: ChartSeries, width: number, height: number):
     x: getX(point.time),
     y: getY(point.value),
   }));
+  const markerRadius = Math.min(MAX_MARKER_RADIUS, innerWidth / points.length / 3);
   const maxTickCount = Math.max(2, Math.floor(innerWidth / MIN_TIME_TICK_SPACING));
   return {
     plot,
     points,
-    hasMarkers: points.length * MIN_MARKER_SPACING <= innerWidth,
+    markerRadius: markerRadius < MIN_MARKER_RADIUS ? null : markerRadius,
     bands: series.bands.map(({ level, min, max }) => ({
       level,
       y: getY(max),

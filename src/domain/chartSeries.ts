@@ -74,14 +74,26 @@ const MONTH: Period = {
 
 type RecordGroup = NonEmptyArray<ScoredRecord>;
 
-/** Returns the shortest period that gives at most `MAX_POINT_COUNT` points, or null for none. */
-function choosePeriod(records: ScoredRecord[]): Period | null {
-  if (records.length <= MAX_POINT_COUNT) return null;
-  const period = [DAY, WEEK].find(({ getStart }) => {
-    const startTimes = new Set(records.map((record) => getStart(record.assessedAt).getTime()));
-    return startTimes.size <= MAX_POINT_COUNT;
-  });
-  return period ?? MONTH;
+/** Groups by the shortest period that gives at most `MAX_POINT_COUNT` groups, or else by month. */
+function groupRecords(
+  records: ScoredRecord[],
+  getGroupKey: (record: ScoredRecord) => string,
+): { period: Period | null; groups: RecordGroup[] } {
+  const oldestFirst = records.toReversed();
+  if (records.length <= MAX_POINT_COUNT)
+    return { period: null, groups: oldestFirst.map((record) => [record]) };
+  function groupByPeriod({ getStart }: Period): RecordGroup[] {
+    const groups = groupByKey(
+      oldestFirst,
+      (record) => `${getStart(record.assessedAt).getTime()} ${getGroupKey(record)}`,
+    );
+    return [...groups.values()];
+  }
+  for (const period of [DAY, WEEK]) {
+    const groups = groupByPeriod(period);
+    if (groups.length <= MAX_POINT_COUNT) return { period, groups };
+  }
+  return { period: MONTH, groups: groupByPeriod(MONTH) };
 }
 
 type PointValues = Pick<ChartPoint, 'value' | 'valueText' | 'isHollow' | 'annotation'>;
@@ -92,11 +104,8 @@ function buildPoints(
   getGroupKey: (record: ScoredRecord) => string,
   getValues: (group: RecordGroup) => PointValues,
 ): Pick<ChartSeries, 'points' | 'caption'> {
-  const period = choosePeriod(records);
-  const groups = groupByKey(records.toReversed(), (record) =>
-    period ? `${period.getStart(record.assessedAt).getTime()} ${getGroupKey(record)}` : record.id,
-  );
-  const points = [...groups.values()].map((group) => {
+  const { period, groups } = groupRecords(records, getGroupKey);
+  const points = groups.map((group) => {
     const { assessedAt, passageTitle, textLevel } = getLastItem(group);
     const isMean = period !== null && group.length > 1;
     return {

@@ -1,10 +1,10 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 import { subDays } from 'date-fns/subDays';
 
 const SCHOOL_YEAR_START_MONTH_INDEX = 7;
 const LAST_MONTH_DAY_COUNT = 30;
+const YEARLESS_DATE_DAY_COUNT = 300;
 
 /** Returns the calendar year in which the school year of `date` starts, on August 1. */
 export function getSchoolYear(date: Date): number {
@@ -31,15 +31,11 @@ export function formatFileDate(date: Date): string {
   return format(date, 'yyyy-MM-dd');
 }
 
-export function formatDaysAgo(date: string, now: Date): string {
+/** Returns "Today", or the date, without its year if it is recent enough to be unambiguous. */
+export function formatShortDate(date: string, now: Date): string {
   const dayCount = differenceInCalendarDays(now, date);
   if (dayCount === 0) return 'Today';
-  if (dayCount === 1) return 'Yesterday';
-  return dayCount > 0 && dayCount < 100 ? `${dayCount} days ago` : formatDate(date);
-}
-
-/** Returns "Today", or the date without its year if that is the current year. */
-export function formatShortDate(date: string, now: Date): string {
-  if (differenceInCalendarDays(now, date) === 0) return 'Today';
-  return isSameYear(now, date) ? format(date, 'MMM d') : formatDate(date);
+  return dayCount > 0 && dayCount < YEARLESS_DATE_DAY_COUNT
+    ? format(date, 'MMM d')
+    : formatDate(date);
 }

@@ -104,9 +104,10 @@ export function formatGrade(grade: Grade): string {
   return grade === 'Other' ? 'Other grade' : `Grade ${grade}`;
 }
 
+/** Text of several words, such as "Lexile 500L" or "Level J", needs no prefix. */
 export function formatTextLevel(textLevel: string | null): string | null {
   if (textLevel === null) return null;
-  return /^level\b/i.test(textLevel) ? textLevel : `Level ${textLevel}`;
+  return textLevel.includes(' ') ? textLevel : `Level ${textLevel}`;
 }
 
 /** Returns, for example, "Independent at J": a level describes one text, not the student. */

@@ -12,10 +12,9 @@ export function splitName(name: string): { firstName: string; lastName: string; 
   return { firstName: words.join(' '), lastName, suffix: suffix ?? '' };
 }
 
+/** Returns one letter for a script without capitals, where two could read as a word. */
 export function getInitials(name: string): string {
   const { firstName, lastName } = splitName(name);
-  return [firstName, lastName]
-    .map((part) => /[\p{L}\p{N}]/u.exec(part)?.[0] ?? '')
-    .join('')
-    .toUpperCase();
+  const letters = [firstName, lastName].flatMap((part) => /[\p{L}\p{N}]/u.exec(part)?.[0] ?? []);
+  return (/\p{Lo}/u.test(letters.join('')) ? letters.slice(0, 1) : letters).join('').toUpperCase();
 }

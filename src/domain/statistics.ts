@@ -41,10 +41,10 @@ export function listTrendStatistics(trend: TrendSummary, primarySpeed: SpeedUnit
   return [
     { label: 'Mean accuracy', value: formatAccuracy(trend.meanAccuracy) },
     {
-      label: textLevelChange
-        ? `Points, level ${textLevelChange.from} to ${textLevelChange.to}`
-        : 'Change, points',
-      value: change ? formatSignedNumber(change.accuracyChange, 1) : MISSING_VALUE,
+      label: textLevelChange?.direction
+        ? `Level ${textLevelChange.from} to ${textLevelChange.to}`
+        : 'Change',
+      value: change ? `${formatSignedNumber(change.accuracyChange, 1)} pts` : MISSING_VALUE,
       tone: change?.tone,
     },
     {

@@ -68,14 +68,15 @@ export function compareRecords(earlier: ComparedRecord, later: ComparedRecord): 
 
 /** Returns the change as a sentence that leads with the text level if that changed. */
 export function describeChange({ accuracyChange, textLevelChange }: RecordChange): string {
-  const points = `${formatSignedNumber(accuracyChange, 1)} points`;
-  if (textLevelChange === null) {
-    return accuracyChange === 0 ? 'Accuracy held steady.' : `Accuracy ${points}.`;
-  }
+  const accuracyText =
+    accuracyChange === 0
+      ? 'Accuracy held steady'
+      : `Accuracy ${formatSignedNumber(accuracyChange, 1)} points`;
+  if (textLevelChange === null) return `${accuracyText}.`;
   const { from, to, direction } = textLevelChange;
-  if (direction === null) return `Text level ${from} to ${to}. Accuracy ${points}.`;
+  if (direction === null) return `Text level changed from “${from}” to “${to}”. ${accuracyText}.`;
   const difficulty = direction === 'up' ? 'harder' : 'easier';
-  return `Moved ${direction} from level ${from} to ${to}. Accuracy ${points} on the ${difficulty} text.`;
+  return `Moved ${direction} from level ${from} to ${to}. ${accuracyText} on the ${difficulty} text.`;
 }
 
 export type MeanSpeeds = Pick<Scores, 'wpm' | 'wps' | 'wcpm'>;

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useServices } from '@/context/servicesContext';
@@ -6,7 +5,7 @@ import { createDraft } from '@/domain/draft';
 import type { SetupFormOutput } from '@/domain/formSchemas';
 import { getPassage, isSamePassage } from '@/domain/records';
 import type { Passage, Student } from '@/domain/types';
-import { openDraft } from '@/navigation/stackActions';
+import { useStackReset } from '@/navigation/useStackReset';
 import { setDraft } from '@/stores/draftStore';
 import type { SetupRequest } from '@/stores/setupStore';
 
@@ -18,7 +17,7 @@ export function useStartAssessment({
   mode,
   previousRecord,
 }: SetupRequest): (values: SetupFormOutput) => Promise<void> {
-  const navigation = useNavigation();
+  const { openDraft } = useStackReset();
   const { repository, createId } = useServices();
   const students = useStudents().data;
   const refreshQueries = useRefreshQueries();
@@ -73,6 +72,6 @@ export function useStartAssessment({
       student.grade,
     );
     setDraft(draft);
-    navigation.dispatch(openDraft(draft));
+    openDraft(draft);
   };
 }

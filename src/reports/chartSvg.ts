@@ -15,7 +15,7 @@ function renderLabels(labels: PositionedLabel[], className: string): string {
 export function renderChartSvg(series: ChartSeries, width: number, height: number): string {
   const layout = layOutChart(series, width, height);
   const { left, right } = layout.plot;
-  const markedPoints = layout.hasMarkers ? layout.points : [];
+  const markedPoints = layout.markerRadius === null ? [] : layout.points;
   return [
     `<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">`,
     ...layout.bands.map(
@@ -31,7 +31,7 @@ export function renderChartSvg(series: ChartSeries, width: number, height: numbe
     `<polyline points="${layout.points.map(({ x, y }) => `${x},${y}`).join(' ')}"/>`,
     ...markedPoints.map(
       ({ x, y, isHollow }) =>
-        `<circle class="${isHollow ? 'hollow' : 'filled'}" cx="${x}" cy="${y}" r="3"/>`,
+        `<circle class="${isHollow ? 'hollow' : 'filled'}" cx="${x}" cy="${y}" r="${layout.markerRadius}"/>`,
     ),
     renderLabels(layout.valueLabels, 'value-label'),
     renderLabels(layout.timeLabels, 'time-label'),

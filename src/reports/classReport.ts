@@ -22,6 +22,8 @@ import type { Report, ReportOptions, ReportTableRow } from './reportModel';
 import { buildTableBlocks } from './reportTables';
 import { buildStudentSection } from './studentReport';
 
+const SUMMARY_HEADER_HEIGHT = 110;
+
 export interface StudentRecords {
   student: StudentSummary;
   /** Newest first. */
@@ -90,20 +92,33 @@ export function buildClassSummaryReport(
             'Latest reading',
             columns,
             entries.map((entry) => buildSummaryRow(entry, options)),
+            SUMMARY_HEADER_HEIGHT,
           ),
-          buildKeyBlock(entries.flatMap((entry) => entry.records.slice(0, 1))),
+          buildKeyBlock(
+            entries.flatMap((entry) => entry.records.slice(0, 1)),
+            'staff',
+          ),
         ],
       },
     ],
   };
 }
 
-/** One section for each student, so that no page has another student's data. */
+/**
+ * One section for each student, so that no page has another student's data. Without notes a
+ * section has no table, so that it is one page to hand to a family.
+ */
 export function buildBatchReport(entries: StudentRecords[], options: ReportOptions): Report {
   return {
     fileNameParts: ['Conference pack'],
     sections: entries.map(({ student, records }) =>
-      buildStudentSection(student, records, RANGE_FILTER_LABELS.last10, options),
+      buildStudentSection(
+        student,
+        records,
+        RANGE_FILTER_LABELS.last10,
+        options,
+        options.includesNotes,
+      ),
     ),
   };
 }

@@ -8,7 +8,7 @@ import type { Report, ReportBlock, ReportSection, ReportTableRow } from './repor
 import { REPORT_STYLES } from './reportStyles';
 
 const CONTENT_WIDTH = 680;
-const CHART_HEIGHT = 165;
+const CHART_HEIGHT = 200;
 
 const LEGEND_SYMBOLS: Record<ChartSeries['legend'][number]['symbol'], string> = {
   filled: '●',
@@ -65,7 +65,7 @@ function renderTableRow(row: ReportTableRow): Html {
 function renderBlockContent(block: ReportBlock): Html {
   switch (block.kind) {
     case 'score':
-      return markup`<div class="score">
+      return markup`${renderHeading(block.heading)}<div class="score">
         <div class="score-value ${block.level}"><b>${block.accuracyText}</b>${LEVEL_LABELS[block.level]}</div>
         <div class="score-details"><h2>${block.title}</h2>${block.lines.map((line) => markup`<p>${line}</p>`)}</div>
       </div>`;

@@ -11,30 +11,37 @@ const LEVEL_MEANINGS: Record<Level, string> = {
   frustrational: 'The text is too hard for now.',
 };
 
+const BASIC_ENTRIES = [
+  {
+    term: 'Accuracy',
+    description:
+      'The share of words read correctly. It often dips when a child moves to a harder text.',
+  },
+  {
+    term: 'Rates',
+    description:
+      'Error rate 1:20 is one error in 20 words. SC rate 1:4 means the child self-corrected one mistake in four.',
+  },
+  {
+    term: 'Speed',
+    description:
+      'WPM is words per minute, WPS words per second, and WCPM words correct per minute.',
+  },
+];
+
 /** Returns the plain-language key, with the standards and the citation that `records` call for. */
-export function buildKeyBlock(records: readonly AssessmentInput[]): ReportBlock {
+export function buildKeyBlock(
+  records: readonly AssessmentInput[],
+  audience: 'families' | 'staff' = 'families',
+): ReportBlock {
   const standards = [...new Set(records.flatMap(listFluencyStandards))].sort(compareText);
   const hasPercentile = records.some((record) => compareWithNorms(record).band !== null);
   const entries = [
-    {
-      term: 'Accuracy',
-      description:
-        'The share of words read correctly. It often dips when a child moves to a harder text.',
-    },
+    ...(audience === 'families' ? BASIC_ENTRIES : []),
     ...LEVELS.map((level) => ({
       term: LEVEL_LABELS[level],
       description: `${LEVEL_RANGE_LABELS[level]}. ${LEVEL_MEANINGS[level]}`,
     })),
-    {
-      term: 'Rates',
-      description:
-        'Error rate 1:20 is one error in 20 words. SC rate 1:4 means the child self-corrected one mistake in four.',
-    },
-    {
-      term: 'Speed',
-      description:
-        'WPM is words per minute, WPS words per second, and WCPM words correct per minute.',
-    },
   ];
   if (hasPercentile) {
     entries.push({

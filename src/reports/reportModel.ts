@@ -12,7 +12,14 @@ export interface ReportTableRow {
 
 /** The unit of pagination: a block is kept on one page. */
 export type ReportBlock =
-  | { kind: 'score'; accuracyText: string; level: Level; title: string; lines: string[] }
+  | {
+      kind: 'score';
+      heading?: string;
+      accuracyText: string;
+      level: Level;
+      title: string;
+      lines: string[];
+    }
   | {
       kind: 'statistics';
       heading?: string;

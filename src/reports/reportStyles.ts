@@ -32,7 +32,7 @@ h2 { font-size: 13px; line-height: 18px; }
 .summary { margin-top: 6px; font-size: 12px; }
 .charts { display: flex; gap: 16px; }
 figure { flex: 1; min-width: 0; }
-figcaption { font-size: 9px; line-height: 13px; }
+figcaption { font-size: 10px; line-height: 13px; }
 figcaption span { margin-right: 8px; display: inline-block; }
 svg { display: block; width: 100%; height: auto; font-size: 10px; }
 svg text { fill: ${colors.textSecondary}; text-anchor: middle; }
@@ -44,7 +44,7 @@ svg polyline { fill: none; stroke: ${colors.accentText}; stroke-width: 1.75; str
 svg circle { stroke: ${colors.accentText}; stroke-width: 1.5; }
 svg .filled { fill: ${colors.accentText}; }
 svg .hollow { fill: ${colors.surface}; }
-dl { display: grid; grid-template-columns: 84px 1fr; gap: 1px 8px; font-size: 10px; line-height: 14px; }
+dl { display: grid; grid-template-columns: 84px 1fr; gap: 1px 8px; }
 dt { font-weight: 600; }
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 4px 5px; text-align: left; vertical-align: top; }

@@ -44,11 +44,16 @@ import { buildTableBlocks } from './reportTables';
 
 const REPORT_LABEL = 'Reading report';
 
-function buildRecordBlocks(record: ScoredRecord, options: ReportOptions): ReportBlock[] {
+function buildRecordBlocks(
+  record: ScoredRecord,
+  options: ReportOptions,
+  heading?: string,
+): ReportBlock[] {
   const norms = compareWithNorms(record);
   const blocks: ReportBlock[] = [
     {
       kind: 'score',
+      heading,
       accuracyText: formatAccuracy(record.accuracy),
       level: record.level,
       title: joinDetails(
@@ -149,12 +154,13 @@ export function buildStudentSection(
   records: ScoredRecord[],
   rangeLabel: string,
   options: ReportOptions,
+  hasTable = true,
 ): ReportSection {
   if (!isNonEmpty(records)) {
     return buildSection(
       student,
       records,
-      [{ kind: 'paragraph', text: 'No assessments in this range.' }],
+      [{ kind: 'paragraph', text: 'No assessments yet.' }],
       options,
     );
   }
@@ -176,10 +182,10 @@ export function buildStudentSection(
   ];
   const rows = records.map((record) => buildRecordRow(record, options));
   const blocks = [
-    ...buildRecordBlocks(records[0], options),
+    ...buildRecordBlocks(records[0], options, 'Latest assessment'),
     ...buildTrendBlocks(records, caption, options),
     buildKeyBlock(records),
-    ...(records.length > 1
+    ...(hasTable && records.length > 1
       ? buildTableBlocks(`Assessments of ${student.name}`, columns, rows)
       : []),
   ];

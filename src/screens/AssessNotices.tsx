@@ -13,12 +13,12 @@ import { describeLastBackup, describeStorage } from '@/domain/storageText';
 import { useDatesPendingBackup, useStudent } from '@/hooks/queries';
 import { DISCARD_ASSESSMENT_CONFIRMATION } from '@/hooks/useLeaveGuard';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
-import { openDraft } from '@/navigation/stackActions';
+import { useStackReset } from '@/navigation/useStackReset';
 import { setDraft, useDraftStore } from '@/stores/draftStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
 export function UnfinishedDraftNotice(): ReactElement | null {
-  const navigation = useNavigation();
+  const { openDraft } = useStackReset();
   const { confirm } = useServices();
   const isFocused = useIsFocused();
   // Without focus the draft is the one in progress, and following it would render on every mark.
@@ -34,7 +34,7 @@ export function UnfinishedDraftNotice(): ReactElement | null {
     <DraftNotice
       draft={draft}
       studentName={student?.name ?? ''}
-      onContinue={() => navigation.getParent()?.dispatch(openDraft(draft))}
+      onContinue={() => openDraft(draft)}
       onDiscard={() => void discardDraft()}
     />
   );

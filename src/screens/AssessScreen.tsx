@@ -4,6 +4,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { FirstStepsCard } from '@/components/assess/FirstStepsCard';
 import { ModeButtons } from '@/components/assess/ModeButtons';
 import { OverdueRow } from '@/components/assess/OverdueRow';
 import { ActionRow } from '@/components/ui/ActionRow';
@@ -44,7 +45,7 @@ export function AssessScreen({ navigation }: TabScreenProps<'Assess'>): ReactEle
   const failedQuery = [students, recentRecords].find((query) => query.isError);
 
   const overdueSection = overdueStudents.length > 0 && (
-    <Column gap="md" style={!isWide && styles.section}>
+    <Column gap="md" isFlexible={isWide}>
       <SectionHeader title="Due for a check">
         <TextButton
           title={
@@ -69,7 +70,7 @@ export function AssessScreen({ navigation }: TabScreenProps<'Assess'>): ReactEle
   );
 
   const recentSection = recentRecords.data?.[0] && (
-    <Column gap="md" style={(!isWide || overdueSection) && styles.section}>
+    <Column gap="md" isFlexible={isWide}>
       <SectionHeader title="Recent">
         <TextButton
           title="History"
@@ -102,22 +103,15 @@ export function AssessScreen({ navigation }: TabScreenProps<'Assess'>): ReactEle
       )}
       <ActionRow
         title="Scoring guide"
-        subtitle="What counts as an error, and a practice pad."
+        subtitle="Rules, formulas and a practice pad."
         icon={BookOpenText}
         onPress={() => navigation.navigate('ScoringGuide')}
       />
     </CardList>
   );
 
-  const lists = failedQuery ? (
-    <PendingState subject="your class" query={failedQuery} />
-  ) : (
-    <>
-      {overdueSection}
-      {recentSection}
-    </>
-  );
-  const hasSecondColumn = isWide && Boolean(failedQuery ?? (overdueSection || recentSection));
+  const hasLists = Boolean(overdueSection || recentSection);
+  const hasColumns = isWide && hasLists;
 
   return (
     <TabScreen>
@@ -125,31 +119,30 @@ export function AssessScreen({ navigation }: TabScreenProps<'Assess'>): ReactEle
         contentContainerStyle={[
           contentStyles.padded,
           contentStyles.spaced,
-          hasSecondColumn ? styles.wideContent : contentStyles.bounded,
+          contentStyles.bounded,
+          hasColumns && styles.wideContent,
         ]}
       >
         <TabHeader overline={format(now, 'EEEE, MMMM d')} title={getGreeting(now)} />
-        <View style={hasSecondColumn && styles.columns}>
-          <Column gap="md" isFlexible={hasSecondColumn}>
-            <UnfinishedDraftNotice />
-            <ModeButtons onSelect={(mode) => openSetup({ mode })} />
-            <BackupNotice now={now} />
-            {!hasSecondColumn && lists}
-            {links}
-          </Column>
-          {hasSecondColumn && (
-            <Column gap="md" isFlexible>
-              {lists}
-            </Column>
-          )}
-        </View>
+        <UnfinishedDraftNotice />
+        <ModeButtons isSideBySide={hasColumns} onSelect={(mode) => openSetup({ mode })} />
+        <BackupNotice now={now} />
+        {failedQuery && <PendingState subject="your class" query={failedQuery} />}
+        {!failedQuery && hasLists && (
+          <View style={[styles.lists, isWide && styles.columns]}>
+            {overdueSection}
+            {recentSection}
+          </View>
+        )}
+        {recentRecords.data?.length === 0 && <FirstStepsCard />}
+        {links}
       </ScrollView>
     </TabScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { marginTop: SPACING.sm },
-  wideContent: { width: '100%', maxWidth: 1080, alignSelf: 'center' },
-  columns: { flexDirection: 'row', gap: SPACING.xxl },
+  wideContent: { maxWidth: 1080 },
+  lists: { gap: SPACING.xl, marginTop: SPACING.sm },
+  columns: { flexDirection: 'row' },
 });

@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { EqualColumns } from '@/components/ui/EqualColumns';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { StackHeader } from '@/components/ui/Headers';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollContent, StackScreen } from '@/components/ui/Screen';
@@ -59,13 +59,13 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
   const header = <StackHeader title="Save a Backup" />;
   if (unconfirmedBackup) {
     const answers = (
-      <EqualColumns>
+      <ButtonRow>
         <Button variant="secondary" title="No" onPress={() => setUnconfirmedBackup(null)} />
         <Button
           title="Yes, It's Saved"
           onPress={() => confirmBackup(unconfirmedBackup.createdAt)}
         />
-      </EqualColumns>
+      </ButtonRow>
     );
     return (
       <StackScreen header={header} actions={answers}>

@@ -9,8 +9,7 @@ import { useDraftStep } from '@/hooks/useDraftStep';
 import { useLayout } from '@/hooks/useLayout';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecordForm } from '@/hooks/useRecordForm';
-import type { RootScreenProps } from '@/navigation/routes';
-import { openSavedRecordStudent } from '@/navigation/stackActions';
+import { useStackReset } from '@/navigation/useStackReset';
 import type { ConfirmOptions } from '@/services/services';
 import { setDraft, updateDraft } from '@/stores/draftStore';
 
@@ -24,12 +23,8 @@ const DISCARD_CORRECTIONS_CONFIRMATION: ConfirmOptions = {
   isDestructive: true,
 };
 
-type Props = RootScreenProps<'DraftResults'>;
-
-function DraftResults({
-  draft,
-  navigation,
-}: { draft: Draft } & Pick<Props, 'navigation'>): ReactElement {
+function DraftResults({ draft }: { draft: Draft }): ReactElement {
+  const { openSavedRecordStudent } = useStackReset();
   const { repository } = useServices();
   const { isWide } = useLayout();
   const refreshQueries = useRefreshQueries();
@@ -46,7 +41,7 @@ function DraftResults({
 
   async function saveRecord(input: AssessmentInput): Promise<void> {
     await repository.saveAssessment(input);
-    navigation.dispatch(openSavedRecordStudent(input, isWide));
+    openSavedRecordStudent(input, isWide);
     setDraft(null);
     void refreshQueries();
   }
@@ -56,7 +51,7 @@ function DraftResults({
   );
 }
 
-export function DraftResultsScreen({ navigation }: Props): ReactElement | null {
+export function DraftResultsScreen(): ReactElement | null {
   const draft = useDraftStep('results');
-  return draft && <DraftResults draft={draft} navigation={navigation} />;
+  return draft && <DraftResults draft={draft} />;
 }

@@ -93,7 +93,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
           <EmptyState
             icon={History}
             title="No assessments yet."
-            message="Every record you save appears here, newest first."
+            message="Every record you save appears here."
           >
             <Button title="Start an Assessment" onPress={() => navigation.navigate('Assess')} />
           </EmptyState>

@@ -80,7 +80,7 @@ export function RestorePreview({ backup, items }: RestorePreviewProps): ReactEle
       >
         {singleMatches.length > 1 && (
           <TextButton
-            title={`All ${singleMatches.length} matching names are the same children`}
+            title={`Answer “Same child” for all ${singleMatches.length}`}
             onPress={() => setTargetIds(new Map([...targetIds, ...singleMatches]))}
           />
         )}

@@ -7,14 +7,13 @@ import { CountSummaryCard } from '@/components/record/CountSummaryCard';
 import { NextStepCard } from '@/components/record/NextStepCard';
 import { NormCard } from '@/components/record/NormCard';
 import { RecordEditor } from '@/components/record/RecordEditor';
-import { ResultsHeader } from '@/components/record/ResultsHeader';
+import { ResultsLayout } from '@/components/record/ResultsLayout';
 import { ScoreSummary } from '@/components/record/ScoreSummary';
 import { Button } from '@/components/ui/Button';
-import { EqualColumns } from '@/components/ui/EqualColumns';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ErrorText } from '@/components/ui/Field';
 import { FormInput } from '@/components/ui/FormInput';
 import { getScoreLabel } from '@/components/ui/ScoreDetail';
-import { ScrollContent, StackScreen } from '@/components/ui/Screen';
 import { TaskStatus } from '@/components/ui/TaskStatus';
 import type { RecordFormValues } from '@/domain/recordForm';
 import { addScores } from '@/domain/records';
@@ -64,7 +63,7 @@ export function ResultsContent({
       {form.formState.isSubmitted && !form.formState.isValid && (
         <ErrorText message="Fix the marked field first." />
       )}
-      <EqualColumns>
+      <ButtonRow>
         <Button
           variant="secondary"
           title="Share Report"
@@ -81,45 +80,40 @@ export function ResultsContent({
             void form.handleSubmit((validRecord) => saveTask.run(() => onSave(validRecord)))()
           }
         />
-      </EqualColumns>
+      </ButtonRow>
     </>
   );
   const studentName = students.find((student) => student.id === record.studentId)?.name ?? '';
 
   return (
-    <StackScreen
-      header={<ResultsHeader studentName={studentName} record={record} />}
-      actions={actions}
-    >
-      <ScrollContent>
-        <FormProvider {...form}>
-          <ScoreSummary record={scoredRecord} />
-          {editorMode === 'closed' ? (
-            <CountSummaryCard
-              record={record}
-              onEdit={() => setEditorMode('details')}
-              onEditWordsRead={editWordsRead}
-            />
-          ) : (
-            <RecordEditor
-              students={students.filter(
-                (student) =>
-                  isActive(student) || student.id === form.formState.defaultValues?.studentId,
-              )}
-              scoreText={getScoreLabel(scoredRecord)}
-            />
-          )}
-          <NormCard record={record} hasGradeField={editorMode === 'closed'} />
-          <NextStepCard record={scoredRecord} previousRecord={previousRecord} />
-          <FormInput<RecordFormValues>
-            multiline
-            name="notes"
-            label="Notes"
-            placeholder="What you noticed about this reading"
+    <ResultsLayout studentName={studentName} record={record} actions={actions}>
+      <FormProvider {...form}>
+        <ScoreSummary record={scoredRecord} />
+        {editorMode === 'closed' ? (
+          <CountSummaryCard
+            record={record}
+            onEdit={() => setEditorMode('details')}
+            onEditWordsRead={editWordsRead}
           />
-          {children}
-        </FormProvider>
-      </ScrollContent>
-    </StackScreen>
+        ) : (
+          <RecordEditor
+            students={students.filter(
+              (student) =>
+                isActive(student) || student.id === form.formState.defaultValues?.studentId,
+            )}
+            scoreText={getScoreLabel(scoredRecord)}
+          />
+        )}
+        <NormCard record={record} hasGradeField={editorMode === 'closed'} />
+        <NextStepCard record={scoredRecord} previousRecord={previousRecord} />
+        <FormInput<RecordFormValues>
+          multiline
+          name="notes"
+          label="Notes"
+          placeholder="What you noticed about this reading"
+        />
+        {children}
+      </FormProvider>
+    </ResultsLayout>
   );
 }

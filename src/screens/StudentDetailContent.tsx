@@ -133,12 +133,10 @@ export function StudentDetailContent({
         )}
         initialNumToRender={2}
         ListEmptyComponent={renderEmptyState()}
-        ListFooterComponentStyle={styles.listFooter}
-        ListFooterComponent={<Column />}
       />
       {savedRecord && (
         <ActionBar hasBottomInset={!isEmbedded}>
-          <Row isWrapping isJustified>
+          <Row isWrapping isJustified gap="xxl">
             <Row>
               <Icon glyph={CircleCheck} color="independent" />
               <AppText variant="bodyStrong">Saved</AppText>
@@ -158,6 +156,6 @@ export function StudentDetailContent({
 
 const styles = StyleSheet.create({
   listHeader: { marginTop: SPACING.sm },
-  listFooter: { height: SPACING.lg },
-  nextButton: { paddingHorizontal: SPACING.xxl },
+
+  nextButton: { flexGrow: 1, maxWidth: 400 },
 });

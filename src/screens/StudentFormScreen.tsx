@@ -20,14 +20,12 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useStudentActions } from '@/hooks/useStudentActions';
 import { useTask } from '@/hooks/useTask';
 import type { RootScreenProps } from '@/navigation/routes';
-import { resetStack } from '@/navigation/stackActions';
+import { useStackReset } from '@/navigation/useStackReset';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { showToast } from '@/stores/toastStore';
 
-export function StudentFormScreen({
-  navigation,
-  route,
-}: RootScreenProps<'StudentForm'>): ReactElement {
+export function StudentFormScreen({ route }: RootScreenProps<'StudentForm'>): ReactElement {
+  const { returnToTabs } = useStackReset();
   const { createId } = useServices();
   const students = useStudents().data ?? [];
   const lastUsedGrade = useSettingsStore((settings) => settings.lastUsedGrade);
@@ -87,7 +85,7 @@ export function StudentFormScreen({
             {isActive(original) ? (
               <ActionRow
                 title="Archive student"
-                subtitle="Leaves your class. Records stay in History."
+                subtitle="Their records stay in History."
                 icon={Archive}
                 onPress={() =>
                   submit(
@@ -108,11 +106,7 @@ export function StudentFormScreen({
               isDestructive
               title="Delete student"
               icon={Trash2}
-              onPress={() =>
-                task.run(() =>
-                  confirmAndDeleteStudent(original, () => navigation.dispatch(resetStack([]))),
-                )
-              }
+              onPress={() => task.run(() => confirmAndDeleteStudent(original, returnToTabs))}
             />
           </CardList>
         )}

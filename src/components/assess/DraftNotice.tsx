@@ -35,8 +35,8 @@ export function DraftNotice({
     <Notice
       icon={CirclePause}
       tone="warning"
-      title="Unfinished assessment"
-      message={joinDetails(studentName, describeDraft(draft))}
+      title={`Unfinished: ${studentName}`}
+      message={describeDraft(draft)}
     >
       <TextButton
         title="Continue"

@@ -17,10 +17,16 @@ import { RADIUS, SPACING } from '@/constants/layout';
 import { MODE_LABELS } from '@/domain/formatting';
 import type { AssessmentMode } from '@/domain/types';
 
-export function ModeButtons({ onSelect }: { onSelect(mode: AssessmentMode): void }): ReactElement {
+interface ModeButtonsProps {
+  isSideBySide: boolean;
+  onSelect(mode: AssessmentMode): void;
+}
+
+export function ModeButtons({ isSideBySide, onSelect }: ModeButtonsProps): ReactElement {
+  const buttonStyle = isSideBySide && styles.column;
   return (
-    <>
-      <Touchable label={MODE_LABELS.live} onPress={() => onSelect('live')}>
+    <View style={isSideBySide ? styles.row : styles.stack}>
+      <Touchable label={MODE_LABELS.live} onPress={() => onSelect('live')} style={buttonStyle}>
         <Hero style={styles.hero}>
           <View style={styles.heroTile}>
             <Icon glyph={Timer} color="onAccent" size={22} />
@@ -35,12 +41,12 @@ export function ModeButtons({ onSelect }: { onSelect(mode: AssessmentMode): void
               </AppText>
             </Column>
             <View style={styles.arrow}>
-              <ArrowRight aria-hidden size={20} color={LIGHT_COLORS.accentText} />
+              <Icon glyph={ArrowRight} color="accentOnLight" />
             </View>
           </Row>
         </Hero>
       </Touchable>
-      <Touchable label={MODE_LABELS.manual} onPress={() => onSelect('manual')}>
+      <Touchable label={MODE_LABELS.manual} onPress={() => onSelect('manual')} style={buttonStyle}>
         <Card style={styles.manualCard}>
           <IconTile icon={PencilLine} />
           <Column isFlexible>
@@ -52,12 +58,15 @@ export function ModeButtons({ onSelect }: { onSelect(mode: AssessmentMode): void
           <Icon glyph={ChevronRight} color="textMuted" size={18} />
         </Card>
       </Touchable>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.hero },
+  stack: { gap: SPACING.md },
+  row: { flexDirection: 'row', gap: SPACING.xl },
+  column: { flex: 1 },
+  hero: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.xl, borderRadius: RADIUS.hero },
   heroTile: {
     width: 44,
     height: 44,
@@ -75,5 +84,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     backgroundColor: LIGHT_COLORS.surface,
   },
-  manualCard: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACING.xl },
+  manualCard: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.xl,
+  },
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { formatDaysAgo } from '@/domain/dates';
+import { formatShortDate } from '@/domain/dates';
 import { formatLevelAtText, joinDetails } from '@/domain/formatting';
 import type { StudentSummary } from '@/domain/types';
 
@@ -22,7 +22,7 @@ export function OverdueRow({ student, now, onAssess }: OverdueRowProps): ReactEl
         latest
           ? joinDetails(
               formatLevelAtText(latest.level, latest.textLevel),
-              formatDaysAgo(latest.assessedAt, now),
+              formatShortDate(latest.assessedAt, now),
             )
           : 'Not assessed yet'
       }

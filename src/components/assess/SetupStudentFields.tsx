@@ -12,6 +12,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { StudentPicker } from '@/components/ui/StudentPicker';
 import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
+import { joinDetails } from '@/domain/formatting';
 import type { SetupFormValues } from '@/domain/formSchemas';
 import { isActive } from '@/domain/studentList';
 import type { Student } from '@/domain/types';
@@ -76,8 +77,11 @@ export function SetupStudentFields({
             onSelect={(student) => studentId.field.onChange(student.id)}
           />
           {isNextStudent && (
-            <AppText variant="caption" color="textMuted">
-              {`${completedStudents.length} of ${activeStudents.length} read this passage today.`}
+            <AppText variant="caption" color="textMuted" numberOfLines={2}>
+              {joinDetails(
+                `${completedStudents.length} of ${activeStudents.length} read it today`,
+                completedStudents.map(({ name }) => name).join(', '),
+              )}
             </AppText>
           )}
           {studentError !== undefined && <ErrorText message={studentError} />}

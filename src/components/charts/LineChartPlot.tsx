@@ -84,14 +84,14 @@ export const LineChartPlot = memo(function LineChartPlot({
         {...seriesProps}
         style={{ data: { stroke: colors.accentText, strokeWidth: 2, strokeLinejoin: 'round' } }}
       />
-      {layout.hasMarkers && (
+      {layout.markerRadius !== null && (
         <VictoryScatter
           {...seriesProps}
-          size={4}
+          size={layout.markerRadius}
           style={{
             data: {
               stroke: colors.accentText,
-              strokeWidth: 2,
+              strokeWidth: layout.markerRadius / 2,
               fill: ({ datum }) => (datum.isHollow ? colors.surface : colors.accentText),
             },
           }}

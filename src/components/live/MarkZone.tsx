@@ -72,7 +72,12 @@ export function MarkZone({
       role="button"
       aria-label={`${label}, ${count} so far`}
       onAccessibilityTap={onActivate}
-      style={[styles.zone, { backgroundColor: isDimmed ? colors.surfaceMuted : activeSurface }]}
+      style={[
+        styles.zone,
+        isDimmed
+          ? { borderColor: colors.controlBorder, borderStyle: 'dashed' }
+          : { borderColor: activeSurface, backgroundColor: activeSurface },
+      ]}
     >
       <CueFlash cue={ownCue} color={isScoreVisible ? colors[tone].fill : colors.accent} />
       <Icon glyph={icon} color={color} size={28} />
@@ -104,6 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    borderWidth: 2,
     borderRadius: RADIUS.sheet,
   },
   count: { marginVertical: -SPACING.md },

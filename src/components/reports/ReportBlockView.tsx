@@ -102,6 +102,14 @@ export function ReportBlockView({ block }: { block: ReportBlock }): ReactElement
 
 const useStyles = createThemedStyles((colors) => ({
   tableRow: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
-  cells: { columnGap: SPACING.lg, rowGap: SPACING.xs },
-  cell: { flexShrink: 1 },
+  cells: { columnGap: 0, rowGap: 2 },
+  cell: {
+    minWidth: '45%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    paddingRight: SPACING.sm,
+  },
 }));

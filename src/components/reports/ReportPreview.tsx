@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EqualColumns } from '@/components/ui/EqualColumns';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { StackHeader } from '@/components/ui/Headers';
 import { StackScreen } from '@/components/ui/Screen';
 import { TaskStatus } from '@/components/ui/TaskStatus';
@@ -66,7 +66,7 @@ export function ReportPreview({
     <>
       <TaskStatus task={pdf} />
       <TaskStatus task={csv} />
-      <EqualColumns>
+      <ButtonRow>
         <Button
           ref={csvAnchorRef}
           variant="secondary"
@@ -84,7 +84,7 @@ export function ReportPreview({
           isDisabled={csv.isRunning}
           onPress={sharePdf}
         />
-      </EqualColumns>
+      </ButtonRow>
     </>
   );
   const header = (

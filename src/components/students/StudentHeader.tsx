@@ -10,12 +10,14 @@ import { ScreenHero } from '@/components/ui/Hero';
 import { Column, Row } from '@/components/ui/Stack';
 import { TextButton } from '@/components/ui/TextButton';
 import { RADIUS, SCREEN_PADDING, SPACING } from '@/constants/layout';
+import { getNameVariant } from '@/constants/typography';
 import { formatGradeAndGroup, joinDetails } from '@/domain/formatting';
 import { isActive } from '@/domain/studentList';
 import type { Student } from '@/domain/types';
 import { useLayout } from '@/hooks/useLayout';
 
-const LONG_NAME_LENGTH = 22;
+/** A longer name needs the whole row. */
+const MAX_SHARED_ROW_NAME_LENGTH = 24;
 
 interface StudentHeaderProps {
   student: Student;
@@ -32,6 +34,7 @@ export function StudentHeader({
   onAssess,
 }: StudentHeaderProps): ReactElement {
   const { isStacked } = useLayout();
+  const hasOwnRow = !isEmbedded && (isStacked || student.name.length > MAX_SHARED_ROW_NAME_LENGTH);
   const editButton = (
     <TextButton
       title="Edit"
@@ -40,15 +43,25 @@ export function StudentHeader({
       onPress={onEdit}
     />
   );
+  const assessButton = isActive(student) && (
+    <Button
+      isCompact
+      title="Assess"
+      label={`Assess ${student.name}`}
+      icon={Timer}
+      variant={isEmbedded ? 'primary' : 'onHero'}
+      onPress={onAssess}
+    />
+  );
   const identity = (
     <Row gap="md" style={styles.identity}>
       {!isStacked && <Avatar name={student.name} isLarge isOnHero={!isEmbedded} />}
       <Column isFlexible>
         <AppText
           role="heading"
-          variant={student.name.length > LONG_NAME_LENGTH ? 'section' : 'title'}
+          variant={getNameVariant(student.name)}
           color={isEmbedded ? 'text' : 'onAccent'}
-          numberOfLines={4}
+
           maxFontSizeMultiplier={1.3}
         >
           {student.name}
@@ -62,22 +75,21 @@ export function StudentHeader({
         </AppText>
       </Column>
       {isEmbedded && editButton}
-      {isActive(student) && (
-        <Button
-          isCompact
-          title="Assess"
-          label={`Assess ${student.name}`}
-          icon={Timer}
-          variant={isEmbedded ? 'primary' : 'onHero'}
-          onPress={onAssess}
-        />
-      )}
+      {!hasOwnRow && assessButton}
     </Row>
   );
   if (isEmbedded) return <Column style={styles.embedded}>{identity}</Column>;
   return (
     <ScreenHero style={styles.hero}>
-      <StackHeader isOnHero action={editButton} />
+      <StackHeader
+        isOnHero
+        action={
+          <Row gap="lg">
+            {editButton}
+            {hasOwnRow && assessButton}
+          </Row>
+        }
+      />
       {identity}
     </ScreenHero>
   );

@@ -8,6 +8,11 @@ import { Column, Row } from '@/components/ui/Stack';
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { formatCount, formatGrade, formatGradeAndGroup, joinDetails } from '@/domain/formatting';
 import type { RestoreItem } from '@/domain/restorePlan';
+import type { Student } from '@/domain/types';
+
+function describeCandidate(candidate: Student): string {
+  return `${candidate.name} (${formatGradeAndGroup(candidate)})`;
+}
 
 interface RestoreRowProps {
   item: RestoreItem;
@@ -52,14 +57,15 @@ export function RestoreRow({
       {isSelected && matchCandidates.length > 0 && (
         <Column gap="sm" style={styles.question}>
           <AppText variant="label" color={targetId === null ? 'instructional' : 'textSecondary'}>
-            Is this the same child as a student on this device?
+            {`Also on this device: ${matchCandidates.map(describeCandidate).join(' and ')}`}
           </AppText>
           <Row isWrapping>
             {matchCandidates.map((candidate) => (
               <Chip
                 key={candidate.id}
-                title={`Same as ${candidate.name}`}
-                detail={formatGradeAndGroup(candidate)}
+                title="Same child"
+                detail={matchCandidates.length > 1 ? describeCandidate(candidate) : undefined}
+                label={`Same child as ${describeCandidate(candidate)}`}
                 isSelected={targetId === candidate.id}
                 onPress={() => onTargetChange(candidate.id)}
               />

@@ -16,6 +16,7 @@ export type TextColor =
   | 'textSecondary'
   | 'textMuted'
   | 'accentText'
+  | 'accentOnLight'
   | 'onAccent'
   | 'onAccentMuted'
   | 'independent'

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { formatShortDate } from '@/domain/dates';
-import { formatPassageTitle, joinDetails } from '@/domain/formatting';
+import { formatPassageTitle, formatTextLevel, joinDetails } from '@/domain/formatting';
 import type { AssessmentWithStudent } from '@/domain/types';
 
 import { Avatar } from './Avatar';
@@ -27,14 +27,10 @@ export const AssessmentRow = memo(function AssessmentRow({
     <ListRow
       isTruncated
       title={studentName}
-      subtitle={joinDetails(
-        formatShortDate(assessedAt, now),
-        textLevel,
-        formatPassageTitle(passageTitle),
-      )}
+      subtitle={joinDetails(formatShortDate(assessedAt, now), formatPassageTitle(passageTitle))}
       leading={<Avatar name={studentName} />}
-      detail={<ScoreDetail score={assessment} />}
-      detailLabel={getScoreLabel(assessment)}
+      detail={<ScoreDetail score={assessment} textLevel={textLevel} />}
+      detailLabel={joinDetails(getScoreLabel(assessment), formatTextLevel(textLevel))}
       isSelected={isSelected}
       onPress={() => onPress(assessment.id)}
     />

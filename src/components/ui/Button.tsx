@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { BUTTON_GRADIENT, HERO_TILE_COLOR } from '@/constants/colors';
+import { BUTTON_GRADIENT } from '@/constants/colors';
 import { BUTTON_HEIGHT, MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles, useColors } from '@/context/theme';
 
@@ -23,7 +23,7 @@ const TEXT_COLORS: Record<ButtonVariant | 'disabled', TextColor> = {
   secondary: 'accentText',
   destructive: 'onAccent',
   destructiveSecondary: 'error',
-  onHero: 'onAccent',
+  onHero: 'accentOnLight',
   disabled: 'textMuted',
 };
 
@@ -116,6 +116,6 @@ const useStyles = createThemedStyles((colors) => ({
   secondary: { backgroundColor: colors.accentSurface },
   destructive: { backgroundColor: colors.destructiveSurface },
   destructiveSecondary: { backgroundColor: colors.error.surface },
-  onHero: { backgroundColor: HERO_TILE_COLOR },
+  onHero: { backgroundColor: colors.onAccent },
   disabled: { backgroundColor: colors.surfaceMuted },
 }));

@@ -4,11 +4,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MIN_TARGET_SIZE, SCREEN_PADDING, SPACING } from '@/constants/layout';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
+
+export const STACK_HEADER_HEIGHT = 48;
 
 interface StackHeaderProps {
   title?: string;
@@ -41,7 +43,7 @@ export function StackHeader({ title, isOnHero, action }: StackHeaderProps): Reac
           </AppText>
         )}
       </Column>
-      <View style={styles.action}>{action}</View>
+      <View style={action ? styles.action : styles.titleSpacer}>{action}</View>
     </Row>
   );
 }
@@ -95,8 +97,9 @@ export function SectionHeader({ title, caption, children }: SectionHeaderProps):
 }
 
 const styles = StyleSheet.create({
-  stackHeader: { minHeight: 48, paddingHorizontal: SPACING.xs },
-  action: { minWidth: MIN_TARGET_SIZE, marginRight: SCREEN_PADDING - SPACING.xs - 8 },
+  stackHeader: { minHeight: STACK_HEADER_HEIGHT, paddingHorizontal: SPACING.xs },
+  action: { marginRight: SPACING.md },
+  titleSpacer: { width: MIN_TARGET_SIZE },
   tabHeader: { minHeight: MIN_TARGET_SIZE },
   sectionHeader: { rowGap: 0 },
   // The button's target extends beyond the header, so that it does not add to the header's height.

@@ -15,18 +15,36 @@ export function getScoreLabel(score: Score): string {
   return `${formatAccuracy(score.accuracy)}, ${LEVEL_LABELS[score.level]}`;
 }
 
+interface ScoreDetailProps {
+  score: Score;
+  /** For a row whose subtitle does not name the text level. */
+  textLevel?: string | null;
+}
+
 /** The accuracy and the level, as the `detail` of a list row. */
-export function ScoreDetail({ score }: { score: Score }): ReactElement {
+export function ScoreDetail({ score, textLevel }: ScoreDetailProps): ReactElement {
   const { isStacked } = useLayout();
   return (
     <View style={isStacked ? styles.inline : styles.column}>
-      <AppText variant="bodyStrong">{formatAccuracy(score.accuracy)}</AppText>
+      <View style={styles.accuracy}>
+        <AppText variant="bodyStrong">{formatAccuracy(score.accuracy)}</AppText>
+        {textLevel ? (
+          <AppText
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            style={!isStacked && styles.textLevel}
+          >{`at ${textLevel}`}</AppText>
+        ) : null}
+      </View>
       <LevelBadge level={score.level} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  accuracy: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  textLevel: { maxWidth: 58 },
   column: { alignItems: 'flex-end' },
   inline: {
     maxWidth: '100%',

@@ -13,7 +13,8 @@ export const contentStyles = StyleSheet.create({
     flexGrow: 1,
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xxl,
+    // Clears the home indicator on a screen that has no bar at its lower edge.
+    paddingBottom: 40,
   },
   bounded: { width: '100%', maxWidth: MAX_FORM_WIDTH, alignSelf: 'center' },
   spaced: { gap: SPACING.md },
@@ -88,14 +89,20 @@ export function StackScreen({ header, actions, children }: StackScreenProps): Re
       style={styles.screen}
     >
       {header}
-      <View style={[styles.body, !actions && { paddingBottom: insets.bottom }]}>{children}</View>
+      <View style={styles.body}>{children}</View>
       {actions ? <ActionBar>{actions}</ActionBar> : null}
     </KeyboardAvoidingView>
   );
 }
 
+interface ScrollContentProps {
+  /** Scrolls with the cards, above them and at the full width. */
+  banner?: ReactNode;
+  children: ReactNode;
+}
+
 /** A scrolling column of cards, no wider than a form. */
-export function ScrollContent({ children }: { children: ReactNode }): ReactElement {
+export function ScrollContent({ banner, children }: ScrollContentProps): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const { viewportRef, contentRef } = useFocusedInputScroll((y) =>
@@ -104,6 +111,7 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   return (
     <View ref={viewportRef} style={styles.body}>
       <ScrollView ref={scrollRef} {...SCROLL_PROPS} contentContainerStyle={styles.scrollContent}>
+        {banner}
         <View
           ref={contentRef}
           style={[contentStyles.padded, contentStyles.bounded, contentStyles.spaced]}

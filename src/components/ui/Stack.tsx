@@ -10,9 +10,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, isFlexible, style, ...props }: StackProps): ReactElement {
-  return (
-    <View {...props} style={[gap && { gap: SPACING[gap] }, isFlexible && styles.flexible, style]} />
-  );
+  return <View {...props} style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} />;
 }
 
 interface RowProps extends StackProps {
@@ -37,6 +35,12 @@ export function Row({
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(SPACING).map(([name, size]) => [name, { rowGap: size, columnGap: size }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1, minWidth: 0 },

@@ -38,7 +38,7 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }): Reac
           >
             {value}
           </AppText>
-          <AppText variant="small" color="textMuted" align="center">
+          <AppText variant="small" color="textMuted" align="center" maxFontSizeMultiplier={1.7}>
             {label}
           </AppText>
         </View>

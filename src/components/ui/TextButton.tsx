@@ -26,7 +26,13 @@ export function TextButton({
   return (
     <Touchable label={label ?? title} onPress={() => onPress()} style={styles.button}>
       {icon && <Icon glyph={icon} color={color} size={16} />}
-      <AppText variant="chip" weight="600" color={color} maxFontSizeMultiplier={1.6}>
+      <AppText
+        variant="chip"
+        weight="600"
+        color={color}
+        maxFontSizeMultiplier={1.6}
+        style={styles.title}
+      >
         {title}
       </AppText>
     </Touchable>
@@ -34,9 +40,11 @@ export function TextButton({
 }
 
 const styles = StyleSheet.create({
+  title: { flexShrink: 1 },
   button: {
     minHeight: MIN_TARGET_SIZE,
     minWidth: MIN_TARGET_SIZE,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

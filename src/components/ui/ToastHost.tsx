@@ -16,7 +16,7 @@ const MAX_VISIBLE_COUNT = 3;
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 10_000;
 /** Clears the tab bar and an action bar. */
-const BOTTOM_OFFSET = 88;
+const BOTTOM_OFFSET = 78;
 
 function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
