@@ -21,7 +21,8 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    // The prebuilt files of gesture-handler lose their worklet directives under Jest.
+    // Use these packages' sources, as Metro does. Worklets do not compile from their CommonJS builds.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',

@@ -25,7 +25,7 @@ export const students: Scenario = async (preview, visitState) => {
   await scrollToEnd(preview);
   await preview.swipeLeft(preview.page.getByRole('button', { name: /WPM, .*%/ }).last());
   await visitState('detail-undo');
-  await preview.press('Undo');
+  await preview.press(/^Undo/);
   await preview.press('Edit student');
   await visitState('edit');
   await preview.press('Delete student');

@@ -108,7 +108,7 @@ export function createReadingHistory(
       passageTitle,
       textLevel,
       mode: index % 5 === 3 ? 'manual' : 'live',
-      errors: Math.round(wordsRead * errorRate),
+      errors: Math.max(0, Math.round(wordsRead * errorRate)),
       selfCorrections: random.nextInteger(0, 4),
       durationMs: isOneMinuteCheck ? 60_000 : Math.round((wordCount / wpm) * 600) * 100,
       timeLimitMs: isOneMinuteCheck ? 60_000 : null,

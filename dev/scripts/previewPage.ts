@@ -124,6 +124,15 @@ export class PreviewPage {
     await this.page.getByRole('dialog').waitFor({ state: 'detached' });
   }
 
+  /** Adds a student to an empty app and starts the timer. */
+  async startFirstSession(studentName: string, wordCount: number): Promise<void> {
+    await this.openSetup('Live Assessment');
+    await this.fill('Name', studentName);
+    await this.fill('Total words', String(wordCount));
+    await this.continueSetup();
+    await this.press('Start');
+  }
+
   async pickFile(buttonName: string | RegExp, content: string | Buffer): Promise<void> {
     const fileChooser = this.page.waitForEvent('filechooser');
     await this.press(buttonName);
@@ -165,6 +174,18 @@ export class PreviewPage {
       await this.sendTouch('touchStart', [point]);
       await this.sendTouch('touchEnd', []);
     }
+  }
+
+  /** Pauses the installed page clock except for `gapMs`, so that a busy machine cannot widen it. */
+  async tapWithTwoFingers(gapMs: number): Promise<void> {
+    const points = [await this.getTouchPoint('left', 0), await this.getTouchPoint('right', 1)];
+    const { clock } = this.page;
+    await clock.pauseAt(await this.page.evaluate(() => Date.now() + 2000));
+    await this.sendTouch('touchStart', points.slice(0, 1));
+    await clock.runFor(gapMs);
+    await this.sendTouch('touchStart', points);
+    await this.sendTouch('touchEnd', []);
+    await clock.resume();
   }
 
   async swipeLeft(row: Locator): Promise<void> {

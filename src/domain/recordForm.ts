@@ -4,7 +4,12 @@ import { createDurationInput, parseDurationInput, type DurationInput } from './d
 import { createIntegerTextSchema, parseIntegerText, wordCountTextSchema } from './formSchemas';
 import { MAX_SELF_CORRECTIONS } from './limits';
 import { getPassage, getWordCountFields } from './records';
-import { assessmentEntries, ERROR_LIMIT_MESSAGE, getIntegerRangeMessage } from './recordSchemas';
+import {
+  assessmentEntries,
+  ERROR_LIMIT_MESSAGE,
+  getIntegerRangeMessage,
+  wordCountSchema,
+} from './recordSchemas';
 import type { AssessmentInput } from './types';
 
 /** The form of Manual Entry and Results, which edits every field of an assessment. */
@@ -73,6 +78,10 @@ function getWordsRead({ wordCount, isPartialReading, wordsRead }: WordCountValue
   return isPartialReading ? wordsRead : wordCount;
 }
 
+function hasValidWordsRead(values: WordCountValues): boolean {
+  return getWordsRead(values) >= 1 && getWordsRead(values) <= values.wordCount;
+}
+
 /** Returns a schema that applies form values to `original` and outputs the changed record. */
 export function createRecordFormSchema(
   original: AssessmentInput,
@@ -109,7 +118,8 @@ export function createRecordFormSchema(
     v.forward(
       v.partialCheck(
         [['wordCount'], ['isPartialReading'], ['wordsRead']],
-        (values) => getWordsRead(values) >= 1 && getWordsRead(values) <= values.wordCount,
+        // A check that depends on an invalid field passes, so that only that field has a message.
+        (values) => !v.is(wordCountSchema, values.wordCount) || hasValidWordsRead(values),
         (issue) => getIntegerRangeMessage(1, issue.input.wordCount),
       ),
       ['wordsRead'],
@@ -117,7 +127,7 @@ export function createRecordFormSchema(
     v.forward(
       v.partialCheck(
         [['wordCount'], ['isPartialReading'], ['wordsRead'], ['errors']],
-        (values) => values.errors <= getWordsRead(values),
+        (values) => !hasValidWordsRead(values) || values.errors <= getWordsRead(values),
         (issue) =>
           issue.input.isPartialReading ? "Errors can't exceed words read." : ERROR_LIMIT_MESSAGE,
       ),

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -17,6 +17,9 @@ export type Startup =
   | { status: 'loading' }
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; services: AppServices; queryClient: QueryClient };
+
+// The default scheduler is a timer, which can delay a query's result by a frame.
+notifyManager.setScheduler((callback) => queueMicrotask(callback));
 
 async function openApp(services: Services): Promise<Startup> {
   // Neither failure prevents work: text falls back to the system font, and iOS purges the cache.

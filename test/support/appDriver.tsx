@@ -120,9 +120,10 @@ export async function openStudent(name: string) {
 }
 
 /** Opens Manual Entry for the stored student "Mia T". */
-export async function openManualEntry(totalWords: string) {
+export async function openManualEntry(totalWords: string, passageTitle = '') {
   await pressButton('Manual Entry');
   await chooseOption('Mia T');
+  await enterText('Passage title (optional)', passageTitle);
   await enterText('Total words', totalWords);
   await continueSetup();
 }

@@ -4,6 +4,8 @@ import type { Assessment, AssessmentInput, StudentInput, StudentSummary } from '
 /** Tuesday, in the America/Chicago time zone that `npm test` sets. */
 export const NOW = new Date(2027, 0, 12, 9, 41);
 
+export const MOCK_VIEW_BOUNDS = { x: 10, y: 20, width: 120, height: 44 };
+
 export function getDaysAgo(dayCount: number) {
   const date = new Date(NOW);
   date.setDate(date.getDate() - dayCount);

@@ -1,6 +1,9 @@
 import { format } from 'node:util';
 
 import fc from 'fast-check';
+import { View } from 'react-native';
+
+import { MOCK_VIEW_BOUNDS } from './builders';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,6 +16,10 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   setGestureState: () => undefined,
 }));
+
+// The preset's mock components have no native handle and no DOM-like methods.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+Object.assign(View.prototype, { getBoundingClientRect: () => MOCK_VIEW_BOUNDS });
 
 fc.configureGlobal({ seed: 20270112, numRuns: 200 });
 

@@ -4,6 +4,7 @@ import type { AssessmentInput, StudentInput } from '@/domain/types';
 
 import { openNodeConnection } from '../../dev/scripts/nodeConnection';
 import { createAssessmentInput, createStudentInput } from './builders';
+import { createFakeRepository } from './fakeRepository';
 
 export interface StoredData {
   students?: Partial<StudentInput>[];
@@ -36,3 +37,9 @@ export function dumpTables({ database }: Storage) {
 export function listAllAssessments({ repository }: Pick<Storage, 'repository'>) {
   return repository.listAssessments({ range: 'allTime' }, '');
 }
+
+/** The contract suites run against each of these. */
+export const REPOSITORY_IMPLEMENTATIONS: [string, () => Promise<Repository>][] = [
+  ['SQLite', async () => (await openSqliteStorage()).repository],
+  ['in-memory fake', async () => createFakeRepository()],
+];

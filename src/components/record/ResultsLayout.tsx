@@ -1,21 +1,20 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { STACK_HEADER_HEIGHT, StackHeader } from '@/components/ui/Headers';
-import { ScreenHero } from '@/components/ui/Hero';
+import { Hero, ScreenHero } from '@/components/ui/Hero';
 import { contentStyles, ScrollContent, StackScreen } from '@/components/ui/Screen';
+import { HERO_GRADIENT } from '@/constants/colors';
 import { SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { getNameVariant } from '@/constants/typography';
-import { createThemedStyles } from '@/context/theme';
 import { formatRecordContext } from '@/domain/recordText';
 import type { AssessmentInput } from '@/domain/types';
 
 /** How far the first card reaches over the hero. */
 const CARD_OVERLAP = 48;
-/** Keeps the hero behind the title while the content is pulled down. */
-const OVERSCROLL_HEIGHT = 60;
+const OVERSCROLL_HEIGHT = 600;
 
 interface ResultsLayoutProps {
   studentName: string;
@@ -24,60 +23,59 @@ interface ResultsLayoutProps {
   children: ReactNode;
 }
 
-/** The hero stays in place. The title and an opaque backdrop scroll over it with the cards. */
+/** The hero scrolls with the cards. The bar above it stays, and becomes opaque once they move. */
 export function ResultsLayout({
   studentName,
   record,
   actions,
   children,
 }: ResultsLayoutProps): ReactElement {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [titleHeight, setTitleHeight] = useState(56);
-  const backdropTop = titleHeight + CARD_OVERLAP;
+  const [isScrolled, setIsScrolled] = useState(false);
 
   const header = (
-    <>
-      <ScreenHero
-        style={[
-          styles.hero,
-          { height: insets.top + STACK_HEADER_HEIGHT + backdropTop + OVERSCROLL_HEIGHT },
-        ]}
-      />
+    <View style={styles.bar}>
+      {isScrolled && <Hero style={StyleSheet.absoluteFill} />}
       <StackHeader title="Results" isOnHero />
-    </>
+    </View>
   );
   const banner = (
     <>
-      <View style={[styles.backdrop, { top: backdropTop }]} />
-      <View
-        style={[contentStyles.bounded, styles.title]}
-        onLayout={(event) => setTitleHeight(event.nativeEvent.layout.height)}
-      >
-        <AppText variant={getNameVariant(studentName)} color="onAccent" align="center">
-          {studentName}
-        </AppText>
-        <AppText variant="caption" color="onAccentMuted" align="center">
-          {formatRecordContext(record)}
-        </AppText>
-      </View>
+      <View style={styles.overscroll} />
+      <ScreenHero style={[styles.hero, { paddingTop: insets.top + STACK_HEADER_HEIGHT }]}>
+        <View style={[contentStyles.bounded, styles.title]}>
+          <AppText variant={getNameVariant(studentName)} color="onAccent" align="center">
+            {studentName}
+          </AppText>
+          <AppText variant="caption" color="onAccentMuted" align="center">
+            {formatRecordContext(record)}
+          </AppText>
+        </View>
+      </ScreenHero>
     </>
   );
   return (
     <StackScreen header={header} actions={actions}>
-      <ScrollContent banner={banner}>{children}</ScrollContent>
+      <ScrollContent
+        banner={banner}
+        onScroll={(event) => setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.xs)}
+      >
+        {children}
+      </ScrollContent>
     </StackScreen>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  hero: { position: 'absolute', top: 0, left: 0, right: 0 },
-  backdrop: {
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  overscroll: {
     position: 'absolute',
+    top: -OVERSCROLL_HEIGHT,
     left: 0,
     right: 0,
-    bottom: 0,
-    backgroundColor: colors.background,
+    height: OVERSCROLL_HEIGHT,
+    backgroundColor: HERO_GRADIENT[0],
   },
-  title: { paddingHorizontal: SCREEN_PADDING, paddingBottom: SPACING.xs },
-}));
+  hero: { paddingBottom: CARD_OVERLAP + SPACING.xs, marginBottom: -CARD_OVERLAP },
+  title: { paddingHorizontal: SCREEN_PADDING },
+});

@@ -1,5 +1,11 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FORM_WIDTH, SCREEN_PADDING, SPACING } from '@/constants/layout';
@@ -95,14 +101,14 @@ export function StackScreen({ header, actions, children }: StackScreenProps): Re
   );
 }
 
-interface ScrollContentProps {
+interface ScrollContentProps extends Pick<ScrollViewProps, 'onScroll'> {
   /** Scrolls with the cards, above them and at the full width. */
   banner?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling column of cards, no wider than a form. */
-export function ScrollContent({ banner, children }: ScrollContentProps): ReactElement {
+export function ScrollContent({ banner, onScroll, children }: ScrollContentProps): ReactElement {
   const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const { viewportRef, contentRef } = useFocusedInputScroll((y) =>
@@ -110,7 +116,13 @@ export function ScrollContent({ banner, children }: ScrollContentProps): ReactEl
   );
   return (
     <View ref={viewportRef} style={styles.body}>
-      <ScrollView ref={scrollRef} {...SCROLL_PROPS} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        ref={scrollRef}
+        onScroll={onScroll}
+        scrollEventThrottle={16}
+        {...SCROLL_PROPS}
+        contentContainerStyle={styles.scrollContent}
+      >
         {banner}
         <View
           ref={contentRef}

@@ -52,6 +52,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
       {undo && (
         <TextButton
           title="Undo"
+          label={`Undo: ${message}`}
           color="onAccent"
           onPress={() => {
             dismissToast(id);
