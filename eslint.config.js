@@ -7,7 +7,11 @@ const BARREL_IMPORTS = [
   'lucide-react-native',
   'date-fns',
   '@expo-google-fonts/poppins',
-].map((name) => ({ name, message: 'Import per file: Metro does not tree-shake a barrel.' }));
+].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import per file: Metro does not tree-shake a barrel.',
+}));
 
 const RAW_TEXT_IMPORTS = {
   name: 'react-native',
@@ -50,6 +54,8 @@ const MISSING_INTL_CONSTRUCTORS = [
 module.exports = defineConfig([
   { ignores: ['dist', 'dev/dist', 'ios', '**/.expo', 'test-results'] },
   expoConfig,
+  // Playwright requires a destructuring pattern as the first parameter of a fixture.
+  { rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],

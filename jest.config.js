@@ -24,6 +24,7 @@ module.exports = {
     // Use these packages' sources, as Metro does. Worklets do not compile from their CommonJS builds.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

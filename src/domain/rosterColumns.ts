@@ -9,7 +9,7 @@ type ColumnRole =
 /** The cell index of each column that the list has. */
 export type RosterColumns = Partial<Record<ColumnRole, number>>;
 
-const STUDENT_QUALIFIER = /students?|pupils?|child(ren|s)?|learners?|scholars?|^stu(?!d)/g;
+const STUDENT_QUALIFIER = /students?|pupils?|child(ren|s)?|learners?|scholars?|^st[ud](?!d)/g;
 const NEUTRAL_QUALIFIER = /legal|current|official|required|optional|^(nameof)(?=.)/g;
 
 /** Matched against a whole header, so that "Teacher First Name" or "Class Name" matches nothing. */
@@ -34,7 +34,9 @@ const HEADER_PATTERNS: [ColumnRole, RegExp][] = [
 
 function classifyHeader(cell: string): { role: ColumnRole; isQualified: boolean } | null {
   if (cell.length > 60) return null;
-  const header = foldText(cell).replace(/[^a-z0-9]/g, '');
+  const header = foldText(cell)
+    .replace(/(?<=.)#/, 'number')
+    .replace(/[^a-z0-9]/g, '');
   const unqualified = header.replace(STUDENT_QUALIFIER, '');
   const isQualified = unqualified !== header;
   const subject = unqualified.replace(NEUTRAL_QUALIFIER, '');

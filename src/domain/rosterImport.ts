@@ -15,7 +15,8 @@ import type { Grade } from './types';
 
 export const MAX_ROSTER_BYTES = 2 * BYTES_PER_MEGABYTE;
 const MAX_STUDENT_COUNT = 2000;
-const MAX_NAME_CELL_LENGTH = 200;
+/** Some exports have a row for each contact of a student. */
+const MAX_ROW_COUNT = 10 * MAX_STUDENT_COUNT;
 
 export const ROSTER_TOO_LARGE_MESSAGE =
   'This list is larger than 2 MB, the limit for one import. Import one class or grade at a time.';
@@ -28,7 +29,7 @@ const ADULT_ROLE =
   /teacher|instructor|aide|admin|guardian|parent|relative|proctor|staff|principal|counselor|^ta$/;
 const INACTIVE_STATUS = /deleted|inactive|withdr[ae]w|dropped|transferred|exited|graduated/;
 const SUMMARY_LABEL =
-  /^(total|count|points possible|(class )?average|test student|student, test)\b/;
+  /^(total|count|points possible|(class )?average|test student|student, test)\b|^(date|points)$/;
 
 export interface SkippedRow {
   rowNumber: number;
@@ -54,7 +55,7 @@ function getCell(row: RosterRow, index: number | undefined): string {
 }
 
 function getNameCell(row: RosterRow, index: number | undefined): string {
-  return removeListDecoration(getCell(row, index).slice(0, MAX_NAME_CELL_LENGTH));
+  return removeListDecoration(getCell(row, index));
 }
 
 function readStudent(row: RosterRow, columns: RosterColumns): RosterName & { grade: Grade | null } {
@@ -89,9 +90,11 @@ export function parseRoster(text: string): Roster {
   if (text.includes('\0')) return createRefusal(NOT_UTF8_MESSAGE);
 
   const normalizedText = text
-    .normalize('NFC')
+    .normalize('NFKC')
     .replace(/[\uFEFF\u200B\u200E\u200F]/g, '')
     .replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n');
+  const rowCount = normalizedText.split('\n').filter((line) => /[^\s,;|]/.test(line)).length;
+  if (rowCount > MAX_ROW_COUNT) return createRefusal(TOO_MANY_STUDENTS_MESSAGE);
   const { rows, columns, malformedRowNumber } = readRosterTable(normalizedText);
   if (malformedRowNumber !== null) {
     return createRefusal(

@@ -9,7 +9,7 @@ export interface RosterName {
   swappedName: string;
 }
 
-const LIST_MARKER = /^(?:#?\(?\d{1,4}\s?[.):–-]?\s*(?=\p{L})|[-–—•*·▪◦●○☐□]\s*)/u;
+const LIST_MARKER = /^(?:#?\(?\d{1,4}(?: ?[.):–-] ?| )(?=\p{L})|[-–—•*·▪◦●○☐□]\s*)/u;
 const EMAIL_ADDRESS = /\S*@\S*/g;
 const SEPARATED_GRADE = /^(.+?)\s*(?: [-–—] |[:(])\s*([^()]+?)\)?$/;
 const TRAILING_GRADE = /^(\S+ .+?) ((?:grade|gr\.?) ?\S+|\d\S*(?: grade)?|kindergarten)$/i;

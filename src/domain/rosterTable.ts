@@ -8,9 +8,11 @@ import { collapseWhitespace, foldText } from './text';
 
 const DELIMITERS = ['\t', ';', '|', ','];
 const SAMPLE_ROW_COUNT = 30;
+/** Longer than any valid name, and short enough that no pattern match on a cell is slow. */
+const MAX_CELL_LENGTH = 200;
 
 const HEADING_WORD =
-  /^(mrs?|ms|miss|mx|dr)\.? |\b(class(room)?|roster|list|(home)?room|period|teacher|school|elementary|students|total|semester|exported|printed|generated)\b|^(grade|page|group|table) \S{1,4}( of \d+)?:?$|^\S+ grade:?$|^names?\b|^sep=|:$|^#\D|\b20\d\d\b/;
+  /^(mrs?|ms|miss|mx|dr)\.? |\b(class(room)?|roster|list|(home)?room|period|teacher|school|elementary|students|total|report|semester|exported|printed|generated)\b|^(grade|page|group|table) \S{1,4}( of \d+)?:?$|^\S+ grade:?$|^names?\b|^sep=|^```|:$|^#\D|\b20\d\d\b/;
 
 export interface RosterRow {
   /** From 1, as a spreadsheet numbers it. */
@@ -37,7 +39,7 @@ function splitRows(text: string, delimiter: string, maxRowCount = 0): Omit<Roste
   const rows = data
     .map((cells, index) => ({
       rowNumber: index + 1,
-      cells: cells.map(collapseWhitespace),
+      cells: cells.map((cell) => collapseWhitespace(cell).slice(0, MAX_CELL_LENGTH)),
       isHeading: false,
     }))
     .filter((row) => row.cells.some(Boolean));
@@ -139,11 +141,11 @@ export function readRosterTable(text: string): RosterTable {
     .filter((row) => !row.isHeading)
     .slice(0, 200)
     .map((row) => row.cells);
-  // A comma that is typed as punctuation means "Last, First". Separate cells mean first, then last.
-  const isLastNameFirst =
-    delimiter === ',' &&
-    (/\p{L}, +\p{L}/u.test(text) ||
-      sampleCells.every((cells) => cells.filter(Boolean).length <= 2));
+  // A separator that is typed as punctuation means "Last, First". Cells mean first, then last.
+  const isPunctuation =
+    delimiter !== '\t' && new RegExp(`[^\\s\\d][${delimiter}] +[^\\s\\d]`).test(text);
+  const hasOnlyNames = sampleCells.every((cells) => cells.filter(Boolean).length <= 2);
+  const isLastNameFirst = isPunctuation || (delimiter === ',' && hasOnlyNames);
   return {
     rows: markedRows,
     columns: inferColumns(sampleCells, isLastNameFirst),

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { endOfDay } from 'date-fns/endOfDay';
+import { subDays } from 'date-fns/subDays';
 
 import { splitName } from './names';
 import { compareText, foldText, getSearchTerms, matchesSearchTerms } from './text';
@@ -26,13 +27,14 @@ export function countLatestLevels(
   return counts;
 }
 
-export function isOverdue({ latestAssessment }: StudentSummary, now: Date): boolean {
-  if (latestAssessment === null) return true;
-  const thresholdDayCount =
-    latestAssessment.level === 'frustrational'
-      ? FRUSTRATIONAL_OVERDUE_DAY_COUNT
-      : OVERDUE_DAY_COUNT;
-  return differenceInCalendarDays(now, latestAssessment.assessedAt) >= thresholdDayCount;
+/** Returns a predicate, so that the two date limits are computed once for a whole class. */
+export function createOverduePredicate(now: Date): (student: StudentSummary) => boolean {
+  const getDayEnd = (daysAgo: number): string => endOfDay(subDays(now, daysAgo)).toISOString();
+  const defaultLimit = getDayEnd(OVERDUE_DAY_COUNT);
+  const frustrationalLimit = getDayEnd(FRUSTRATIONAL_OVERDUE_DAY_COUNT);
+  return ({ latestAssessment: latest }) =>
+    latest === null ||
+    latest.assessedAt <= (latest.level === 'frustrational' ? frustrationalLimit : defaultLimit);
 }
 
 /** Returns the overdue students: Frustrational first, then by the age of the latest record. */
@@ -115,10 +117,11 @@ export function filterStudents(
   filter: { status: StudentStatus; groupName: string | null },
   now: Date,
 ): StudentSummary[] {
+  const isOverdue = createOverduePredicate(now);
   return students.filter(
     (student) =>
       isActive(student) === (filter.status !== 'archived') &&
-      (filter.status !== 'overdue' || isOverdue(student, now)) &&
+      (filter.status !== 'overdue' || isOverdue(student)) &&
       (filter.groupName === null || student.groupName === filter.groupName),
   );
 }

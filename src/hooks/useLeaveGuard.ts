@@ -4,6 +4,8 @@ import { useRef } from 'react';
 import { useServices } from '@/context/servicesContext';
 import type { ConfirmOptions } from '@/services/services';
 
+import { useGoBack } from './useGoBack';
+
 export const DISCARD_ASSESSMENT_CONFIRMATION: ConfirmOptions = {
   title: 'Discard this assessment?',
   message: "Its counts and time haven't been saved, and can't be brought back.",
@@ -31,14 +33,19 @@ export function useLeaveGuard(
 ): () => void {
   const navigation = useNavigation();
   const { confirm } = useServices();
+  const goBack = useGoBack();
   const isBypassedRef = useRef(false);
+  const isAskingRef = useRef(false);
 
   usePreventRemove(hasUnsavedWork, ({ data: { action } }) => {
     if (isBypassedRef.current || action.type === 'RESET') {
       navigation.dispatch(action);
       return;
     }
+    if (isAskingRef.current) return;
+    isAskingRef.current = true;
     void confirm(confirmation).then((isConfirmed) => {
+      isAskingRef.current = false;
       if (!isConfirmed) return;
       navigation.dispatch(action);
       onDiscard?.();
@@ -46,8 +53,7 @@ export function useLeaveGuard(
   });
 
   return () => {
-    if (isBypassedRef.current) return;
     isBypassedRef.current = true;
-    navigation.goBack();
+    goBack();
   };
 }

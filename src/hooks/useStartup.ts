@@ -31,20 +31,22 @@ async function openApp(services: Services): Promise<Startup> {
     useSettingsStore.setState(await storage.repository.getSettings());
     setDraft(await storage.repository.getDraft());
     services.applyTheme(useSettingsStore.getState().theme);
+    await fontsLoaded;
     // Data changes only through this app, which refreshes the queries after each write.
     const queryClient = new QueryClient({
       defaultOptions: { queries: { networkMode: 'always', retry: false, staleTime: Infinity } },
     });
-    await queryClient.prefetchQuery(getStudentsQuery(storage.repository));
+    // The first screen renders behind the splash screen while the students load.
+    void queryClient.prefetchQuery(getStudentsQuery(storage.repository)).then(hideSplashScreen);
     return {
       status: 'ready',
       services: { ...services, ...storage, isExcludedFromBackup },
       queryClient,
     };
   } catch (error) {
-    return { status: 'failed', error };
-  } finally {
     await fontsLoaded;
+    hideSplashScreen();
+    return { status: 'failed', error };
   }
 }
 
@@ -54,7 +56,6 @@ export function useStartup(services: Services): { startup: Startup; retry(): voi
 
   useEffect(() => {
     if (startup.status === 'loading') void openApp(services).then(setStartup);
-    else hideSplashScreen();
   }, [services, startup.status]);
 
   useEffect(() => {

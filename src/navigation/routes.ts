@@ -53,7 +53,6 @@ export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenPro
 type AppParamList = RootParamList;
 
 declare global {
-  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- declaration merging
     interface RootParamList extends AppParamList {}

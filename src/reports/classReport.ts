@@ -18,7 +18,7 @@ import { countLatestLevels } from '@/domain/studentList';
 import { LATEST_LEVELS, type Assessment, type StudentSummary } from '@/domain/types';
 
 import { buildKeyBlock } from './reportKey';
-import type { Report, ReportOptions, ReportTableRow } from './reportModel';
+import type { Report, ReportOptions, ReportSection, ReportTableRow } from './reportModel';
 import { buildTableBlocks } from './reportTables';
 import { buildStudentSection } from './studentReport';
 
@@ -79,29 +79,25 @@ export function buildClassSummaryReport(
     label: LATEST_LEVEL_LABELS[level],
     value: String(levelCounts[level]),
   }));
-  return {
-    fileNameParts: [title],
-    sections: [
-      {
-        label: joinDetails('Reading report', formatDate(options.now)),
-        title,
-        subtitle: joinDetails(scopeLabel, formatCount(entries.length, 'student')),
-        blocks: [
-          { kind: 'statistics', statistics },
-          ...buildTableBlocks(
-            'Latest reading',
-            columns,
-            entries.map((entry) => buildSummaryRow(entry, options)),
-            SUMMARY_HEADER_HEIGHT,
-          ),
-          buildKeyBlock(
-            entries.flatMap((entry) => entry.records.slice(0, 1)),
-            'staff',
-          ),
-        ],
-      },
+  const section: ReportSection = {
+    label: joinDetails('Reading report', formatDate(options.now)),
+    title,
+    subtitle: joinDetails(scopeLabel, formatCount(entries.length, 'student')),
+    blocks: [
+      { kind: 'statistics', statistics },
+      ...buildTableBlocks(
+        'Latest reading',
+        columns,
+        entries.map((entry) => buildSummaryRow(entry, options)),
+        SUMMARY_HEADER_HEIGHT,
+      ),
+      buildKeyBlock(
+        entries.flatMap((entry) => entry.records.slice(0, 1)),
+        'staff',
+      ),
     ],
   };
+  return { fileNameParts: [title], sectionBuilders: [() => section] };
 }
 
 /**
@@ -111,14 +107,16 @@ export function buildClassSummaryReport(
 export function buildBatchReport(entries: StudentRecords[], options: ReportOptions): Report {
   return {
     fileNameParts: ['Conference pack'],
-    sections: entries.map(({ student, records }) =>
-      buildStudentSection(
-        student,
-        records,
-        RANGE_FILTER_LABELS.last10,
-        options,
-        options.includesNotes,
-      ),
+    sectionBuilders: entries.map(
+      ({ student, records }) =>
+        () =>
+          buildStudentSection(
+            student,
+            records,
+            RANGE_FILTER_LABELS.last10,
+            options,
+            options.includesNotes,
+          ),
     ),
   };
 }

@@ -5,8 +5,8 @@ import { collapseWhitespace } from '@/domain/text';
 const MAX_PART_LENGTH = 40;
 
 function sanitizePart(part: string): string {
-  // % and # are excluded too, because the name becomes part of a file URI.
-  const text = part.normalize('NFC').replace(/[\\/:*?"<>|%#\p{Cc}\p{Cf}]|\.{2,}/gu, ' ');
+  // Characters that are special in a URI are excluded too, because the name becomes part of one.
+  const text = part.normalize('NFC').replace(/[\\/:*?"<>|%#^`{}[\]\p{Cc}\p{Cf}]|\.{2,}/gu, ' ');
   return collapseWhitespace([...text].slice(0, MAX_PART_LENGTH).join('')).replace(/^[. ]+/, '');
 }
 

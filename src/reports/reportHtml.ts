@@ -117,6 +117,6 @@ export function renderReportHtml(report: Report): string {
 <title>${report.fileNameParts.join(' - ')}</title>
 <style>${new Html(REPORT_STYLES)}</style>
 </head>
-<body>${report.sections.map(renderSection)}</body>
+<body>${report.sectionBuilders.map((buildSection) => renderSection(buildSection()))}</body>
 </html>`.markup;
 }

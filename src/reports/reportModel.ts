@@ -30,7 +30,7 @@ export type ReportBlock =
   | { kind: 'charts'; charts: ChartSeries[] }
   | { kind: 'definitions'; heading: string; entries: { term: string; description: string }[] }
   | { kind: 'paragraph'; heading?: string; text: string }
-  | { kind: 'table'; heading: string; columns: string[]; rows: ReportTableRow[] };
+  | { kind: 'table'; heading?: string; columns: string[]; rows: ReportTableRow[] };
 
 /** A section starts a new page. */
 export interface ReportSection {
@@ -44,7 +44,8 @@ export interface ReportSection {
 export interface Report {
   /** The leading parts of the file name, which the date follows. */
   fileNameParts: string[];
-  sections: ReportSection[];
+  /** Deferred, so that the preview of a large class builds only the sections that it shows. */
+  sectionBuilders: (() => ReportSection)[];
 }
 
 export interface ReportOptions {

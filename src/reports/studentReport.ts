@@ -200,7 +200,7 @@ export function buildStudentReport(
 ): Report {
   return {
     fileNameParts: [student.name, REPORT_LABEL],
-    sections: [buildStudentSection(student, records, rangeLabel, options)],
+    sectionBuilders: [() => buildStudentSection(student, records, rangeLabel, options)],
   };
 }
 
@@ -223,6 +223,6 @@ export function buildRecordReport(
   ];
   return {
     fileNameParts: [student.name, REPORT_LABEL],
-    sections: [buildSection(student, records, blocks, options)],
+    sectionBuilders: [() => buildSection(student, records, blocks, options)],
   };
 }

@@ -17,13 +17,14 @@ import { serializeBackup } from '@/domain/backupFile';
 import { formatCount } from '@/domain/formatting';
 import { describeLastBackup } from '@/domain/storageText';
 import { useFileShare } from '@/hooks/useFileShare';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useUpdateSettings } from '@/hooks/useUpdateSettings';
-import type { RootScreenProps } from '@/navigation/routes';
 import { buildFileName } from '@/reports/fileName';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { showToast } from '@/stores/toastStore';
 
-export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactElement {
+export function BackupScreen(): ReactElement {
+  const goBack = useGoBack();
   const { database, files } = useServices();
   const lastBackupAt = useSettingsStore((settings) => settings.lastBackupAt);
   const updateSettings = useUpdateSettings();
@@ -53,7 +54,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
   function confirmBackup(createdAt: string): void {
     updateSettings({ lastBackupAt: createdAt, backupReminderDismissedAt: null });
     showToast({ message: 'Backup recorded' });
-    navigation.goBack();
+    goBack();
   }
 
   const header = <StackHeader title="Save a Backup" />;

@@ -14,6 +14,7 @@ import { useServices } from '@/context/servicesContext';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { describeLastBackup } from '@/domain/storageText';
 import { useRefreshQueries } from '@/hooks/queries';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useTask } from '@/hooks/useTask';
 import type { RootScreenProps } from '@/navigation/routes';
 import { setDraft } from '@/stores/draftStore';
@@ -27,6 +28,7 @@ export function DeleteAllDataScreen({
   navigation,
 }: RootScreenProps<'DeleteAllData'>): ReactElement {
   const { repository, files } = useServices();
+  const goBack = useGoBack();
   const refreshQueries = useRefreshQueries();
   const lastBackupAt = useSettingsStore((settings) => settings.lastBackupAt);
   const [text, setText] = useState('');
@@ -45,7 +47,7 @@ export function DeleteAllDataScreen({
         ),
     );
     await refreshQueries();
-    navigation.goBack();
+    goBack();
   }
 
   const actions = (

@@ -5,15 +5,14 @@ import { createStore, useStore } from 'zustand';
 import { SessionView } from '@/components/live/SessionView';
 import { Button } from '@/components/ui/Button';
 import { createSession } from '@/domain/liveSession';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useSessionControls } from '@/hooks/useSessionControls';
-import type { RootScreenProps } from '@/navigation/routes';
 
 const INITIAL_SESSION = createSession(100, null);
 
 /** Has its own store, so that it never touches the draft. */
-export function PracticeSessionScreen({
-  navigation,
-}: RootScreenProps<'PracticeSession'>): ReactElement {
+export function PracticeSessionScreen(): ReactElement {
+  const goBack = useGoBack();
   const [store] = useState(() => createStore(() => INITIAL_SESSION));
   const session = useStore(store);
   const controls = useSessionControls(session, {
@@ -28,7 +27,7 @@ export function PracticeSessionScreen({
       controls={controls}
       isScoreVisible
       leaveTitle="Done"
-      onLeave={() => navigation.goBack()}
+      onLeave={goBack}
       endButton={
         <Button
           title="Reset"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement } from 'react';
 
@@ -18,6 +17,7 @@ import { formatDateTime } from '@/domain/dates';
 import { formatCount } from '@/domain/formatting';
 import { getDefaultTargetId, type RestoreItem } from '@/domain/restorePlan';
 import { useRefreshQueries } from '@/hooks/queries';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useTask } from '@/hooks/useTask';
 import { useSettingsStore } from '@/stores/settingsStore';
 import { cancelUndoToasts, showToast } from '@/stores/toastStore';
@@ -29,7 +29,7 @@ export interface RestorePreviewProps {
 }
 
 export function RestorePreview({ backup, items }: RestorePreviewProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { database } = useServices();
   const refreshQueries = useRefreshQueries();
   const task = useTask('Nothing was restored.');
@@ -66,7 +66,7 @@ export function RestorePreview({ backup, items }: RestorePreviewProps): ReactEle
       showToast({
         message: `Restored ${formatCount(studentCount, 'student')} and ${formatCount(assessmentCount, 'assessment')}`,
       });
-      if (navigation.isFocused()) navigation.goBack();
+      goBack();
     });
   }
 

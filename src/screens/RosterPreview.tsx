@@ -29,6 +29,7 @@ import {
 import type { Student } from '@/domain/types';
 import { useRefreshQueries } from '@/hooks/queries';
 import { useTask } from '@/hooks/useTask';
+import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { showToast } from '@/stores/toastStore';
 
 const GROUP_LABEL = 'Group for all (optional)';
@@ -48,6 +49,7 @@ export function RosterPreview({
 }: RosterPreviewProps): ReactElement {
   const { database, createId } = useServices();
   const refreshQueries = useRefreshQueries();
+  const updateSettings = useUpdateSettings();
   const task = useTask('Nobody was imported.');
   const [rows, setRows] = useState(() => createImportRows(roster, createId));
   const [groupText, setGroupText] = useState('');
@@ -62,10 +64,9 @@ export function RosterPreview({
   }
 
   async function importStudents(): Promise<void> {
-    await saveStudentBatch(
-      database,
-      getImportedStudents(items, v.parse(studentEntries.groupName, groupText)),
-    );
+    const inputs = getImportedStudents(items, v.parse(studentEntries.groupName, groupText));
+    await saveStudentBatch(database, inputs);
+    if (inputs[0]) updateSettings({ lastUsedGrade: inputs[0].grade });
     showToast({ message: `Imported ${formatCount(selectedCount, 'student')}` });
     onImported();
     await refreshQueries();

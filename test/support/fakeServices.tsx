@@ -26,7 +26,7 @@ export function createFakeServices(storage: Storage) {
 
   const services = {
     openStorage: jest.fn(async () => storage),
-    excludeStorageFromBackup: jest.fn(async () => true),
+    excludeStorageFromBackup: jest.fn(async (): Promise<boolean> => true),
     createId,
     haptics: {
       isSupported: true,

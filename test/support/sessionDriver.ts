@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { TOUCH_GESTURE_TEST_ID } from '@/hooks/useTouchCommands';
 

@@ -171,7 +171,7 @@ describe('report model', () => {
     );
 
     const { blocks } = buildStudentReport(createStudent(), records, 'All Time', OPTIONS)
-      .sections[0]!;
+      .sectionBuilders[0]!();
 
     expect(blocks.flatMap((block) => (block.kind === 'table' ? block.rows.length : []))).toEqual([
       20, 20, 20,
@@ -180,8 +180,8 @@ describe('report model', () => {
 
   it('shows the grade of the record after a promotion', () => {
     expect(
-      buildRecordReport(createStudent({ grade: '3' }), createAssessment(), [], OPTIONS).sections[0]
-        ?.subtitle,
+      buildRecordReport(createStudent({ grade: '3' }), createAssessment(), [], OPTIONS)
+        .sectionBuilders[0]!().subtitle,
     ).toBe('Grade 2');
   });
 
@@ -191,8 +191,8 @@ describe('report model', () => {
       records: [createAssessment(), createAssessment()],
     }));
 
-    const sections = buildBatchReport(entries, OPTIONS).sections.map(
-      (section) => new Set(JSON.stringify(section).match(/Mia|Noah/g)),
+    const sections = buildBatchReport(entries, OPTIONS).sectionBuilders.map(
+      (buildSection) => new Set(JSON.stringify(buildSection()).match(/Mia|Noah/g)),
     );
 
     expect(sections).toEqual([new Set(['Mia']), new Set(['Noah'])]);

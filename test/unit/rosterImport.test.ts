@@ -49,6 +49,8 @@ describe('lists without a header', () => {
     ],
     ['one line', 'Rosa Vega, Ben Adler, Cora Finch', ['Rosa Vega', 'Ben Adler', 'Cora Finch']],
     ['a title', "Mrs. Lowe's class\nRosa Vega\nBen Adler", ['Rosa Vega', 'Ben Adler']],
+    ['last name first, with semicolons', 'Vega; Rosa\nAdler; Ben', ['Rosa Vega', 'Ben Adler']],
+    ['a report title', 'Enrollment report\n\nRosa Vega\t２', ['Rosa Vega/2']],
     ['a repeated name', 'Rosa Vega\nRosa Vega', ['Rosa Vega', 'Rosa Vega']],
     ['other scripts', 'Nguyễn Hương\n王小明\nليلى', ['Nguyễn Hương', '王小明', 'ليلى']],
   ])('reads %s', (_description, text, expectedStudents) => {
@@ -68,6 +70,8 @@ describe('lists with a header', () => {
     'Parent Name\tStudent Legal First Name\tMiddle Name\tStudent Legal Last Name\tCurrent Grade Level\nAna Vega\tRosa\tM\tVega\t2',
     'Student Name (Last, First)\tGrade\nVega, Rosa\t2',
     'role,givenName,familyName,grades\nteacher,Lee,Lowe,\nstudent,Rosa,Vega,02',
+    'Student #,Name,Grade\n7001,Rosa Vega,2',
+    'Last Name,First Name,Grade\nDate,,\nPoints,,\nVega,Rosa,2',
     'Name,Status,Grade\nBen Adler,Withdrawn,2\nRosa Vega,Active,2',
     'Name,Grade\nRosa Vega,2\nName,Grade\nTotal,1',
   ])('reads Rosa Vega in grade 2 from %j', (text) => {

@@ -2,7 +2,7 @@ import { isBackupReminderDue } from '@/domain/backupReminder';
 import { getInitials } from '@/domain/names';
 import { getDefaultPromotionAction, shouldOfferPromotion } from '@/domain/promotion';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { isOverdue, listOverdueStudents, sortStudents } from '@/domain/studentList';
+import { createOverduePredicate, listOverdueStudents, sortStudents } from '@/domain/studentList';
 import type { StudentSummary } from '@/domain/types';
 
 import { createAssessment, createStudent, getDaysAgo, NOW } from '../support/builders';
@@ -31,7 +31,9 @@ describe('overdue students', () => {
   ])(
     'a record of %d days ago with %d errors in 100 words gives isOverdue=%s',
     (dayCount, errors, expected) => {
-      expect(isOverdue(createAssessedStudent('Mia', dayCount, errors), NOW)).toBe(expected);
+      expect(createOverduePredicate(NOW)(createAssessedStudent('Mia', dayCount, errors))).toBe(
+        expected,
+      );
     },
   );
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 interface ChartFrameProps {
@@ -8,12 +8,13 @@ interface ChartFrameProps {
 
 /** Reserves `height`, and renders the chart once its width is known, after the screen has shown. */
 export function ChartFrame({ height, renderChart }: ChartFrameProps): ReactElement {
-  const [width, setWidth] = useState(0);
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = useDeferredValue(measuredWidth);
   return (
     <View
       testID="chartFrame"
       style={{ height }}
-      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onLayout={(event) => setMeasuredWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && renderChart(width)}
     </View>

@@ -54,7 +54,7 @@ export function MarkSurface({
   const { gesture, handleLayout } = useTouchCommands({ onCommand: runCommand, onActivity });
   const message = cue?.message ?? getStatusMessage(session);
   const isMarkCue = cue?.pattern === 'error' || cue?.pattern === 'selfCorrection';
-  const isWarning = cue?.pattern === 'warning';
+  const hasWarningColor = cue?.pattern === 'warning' && isScoreVisible;
 
   return (
     <GestureDetector gesture={gesture}>
@@ -72,11 +72,11 @@ export function MarkSurface({
         ))}
         <CueFlash
           cue={isMarkCue ? null : cue}
-          color={isWarning ? colors.instructional.fill : colors.accent}
+          color={hasWarningColor ? colors.instructional.fill : colors.accent}
         />
         {message !== null && (
           <View style={styles.messageArea}>
-            <View style={[styles.message, isWarning && styles.warning]}>
+            <View style={[styles.message, hasWarningColor && styles.warning]}>
               <AppText
                 variant="chip"
                 weight="600"

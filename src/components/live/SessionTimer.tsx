@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -12,31 +12,30 @@ const DIGIT_WIDTH = 0.68;
 const SEPARATOR_WIDTH = 0.29;
 const FRACTION_SCALE = 0.55;
 
-function TimerCharacters({
-  text,
-  fontSize,
-  isMuted,
-}: {
-  text: string;
+interface TimerCharacterProps {
+  character: string;
   fontSize: number;
-  isMuted?: boolean;
-}): ReactElement[] {
-  return [...text].map((character, index) => (
+  isFraction: boolean;
+}
+
+const TimerCharacter = memo(function TimerCharacter({
+  character,
+  fontSize,
+  isFraction,
+}: TimerCharacterProps): ReactElement {
+  const size = isFraction ? fontSize * FRACTION_SCALE : fontSize;
+  const width = size * (/\d/.test(character) ? DIGIT_WIDTH : SEPARATOR_WIDTH);
+  return (
     <AppText
-      key={index}
       variant="liveCount"
-      color={isMuted ? 'onAccentMuted' : 'onAccent'}
+      color={isFraction ? 'onAccentMuted' : 'onAccent'}
       align="center"
-      style={{
-        fontSize,
-        lineHeight: fontSize * LINE_HEIGHT_RATIO,
-        width: fontSize * (/\d/.test(character) ? DIGIT_WIDTH : SEPARATOR_WIDTH),
-      }}
+      style={{ fontSize: size, lineHeight: size * LINE_HEIGHT_RATIO, width }}
     >
       {character}
     </AppText>
-  ));
-}
+  );
+});
 
 /** Holds the ticking state itself, so that a tick renders nothing else. */
 export function SessionTimer({
@@ -64,8 +63,14 @@ export function SessionTimer({
     : `Timer at ${formatCount(Math.floor(elapsedMs / 1000), 'second')}`;
   return (
     <View accessible role="timer" aria-label={label} style={styles.timer}>
-      <TimerCharacters text={text.slice(0, -2)} fontSize={fontSize} />
-      <TimerCharacters text={text.slice(-2)} fontSize={fontSize * FRACTION_SCALE} isMuted />
+      {[...text].map((character, index) => (
+        <TimerCharacter
+          key={index}
+          character={character}
+          fontSize={fontSize}
+          isFraction={index >= text.indexOf('.')}
+        />
+      ))}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
@@ -19,7 +20,8 @@ export function DateField(): ReactElement {
         <DateTimePicker
           label={LABEL}
           value={new Date(field.value)}
-          onChange={(date) => field.onChange(date.toISOString())}
+          // The picker shows no seconds, and kept seconds could put the current minute in the future.
+          onChange={(date) => field.onChange(startOfMinute(date).toISOString())}
         />
       </Row>
     </Field>

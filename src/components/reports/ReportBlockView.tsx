@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LineChart } from '@/components/charts/LineChart';
 import { AppText } from '@/components/ui/AppText';
@@ -9,7 +9,6 @@ import { LevelBadge } from '@/components/ui/LevelBadge';
 import { Column, Row } from '@/components/ui/Stack';
 import { StatisticGrid } from '@/components/ui/StatisticGrid';
 import { SPACING } from '@/constants/layout';
-import { createThemedStyles } from '@/context/theme';
 import { MISSING_VALUE } from '@/domain/formatting';
 import type { ReportBlock, ReportTableRow } from '@/reports/reportModel';
 
@@ -23,9 +22,8 @@ function Paragraph({ text }: { text: string }): ReactElement {
 
 /** A phone is too narrow for the table's columns, so each cell has its own label. */
 function TableRowView({ row, columns }: { row: ReportTableRow; columns: string[] }): ReactElement {
-  const styles = useStyles();
   return (
-    <Column accessible gap="xs" style={styles.tableRow}>
+    <Column accessible gap="xs">
       <AppText variant="chip" weight="600">
         {[row.title, row.subtitle].filter(Boolean).join(' · ')}
       </AppText>
@@ -100,8 +98,7 @@ export function ReportBlockView({ block }: { block: ReportBlock }): ReactElement
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  tableRow: { paddingTop: SPACING.sm, borderTopWidth: 1, borderColor: colors.border },
+const styles = StyleSheet.create({
   cells: { columnGap: 0, rowGap: 2 },
   cell: {
     minWidth: '45%',
@@ -112,4 +109,4 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: 6,
     paddingRight: SPACING.sm,
   },
-}));
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,15 +6,40 @@ import { CardCell } from '@/components/ui/Card';
 import { ContentList } from '@/components/ui/ContentList';
 import { Column } from '@/components/ui/Stack';
 import { SPACING } from '@/constants/layout';
-import type { Report, ReportSection } from '@/reports/reportModel';
+import type { Report, ReportBlock, ReportSection } from '@/reports/reportModel';
 
 import { ReportBlockView } from './ReportBlockView';
 
-interface PageItem {
+const SECTIONS_PER_PAGE = 4;
+
+interface PreviewCell {
   key: string;
   section: ReportSection;
-  /** 0 for the section's header, otherwise the block's index plus 1. */
-  cellIndex: number;
+  /** Null for the section's title. */
+  block: ReportBlock | null;
+  index: number;
+  count: number;
+}
+
+/** Gives each table row a block of its own, so that the list can virtualize a long table. */
+function splitTableRows(block: ReportBlock): ReportBlock[] {
+  if (block.kind !== 'table') return [block];
+  return block.rows.map((row, index) => ({
+    ...block,
+    heading: index === 0 ? block.heading : undefined,
+    rows: [row],
+  }));
+}
+
+function listCells(section: ReportSection, sectionIndex: number): PreviewCell[] {
+  const blocks = [null, ...section.blocks.flatMap(splitTableRows)];
+  return blocks.map((block, index) => ({
+    key: `${sectionIndex} ${index}`,
+    section,
+    block,
+    index,
+    count: blocks.length,
+  }));
 }
 
 function SectionTitle({ section }: { section: ReportSection }): ReactElement {
@@ -33,11 +58,14 @@ function SectionTitle({ section }: { section: ReportSection }): ReactElement {
   );
 }
 
-function renderItem({ item: { section, cellIndex } }: { item: PageItem }): ReactElement {
-  const block = section.blocks[cellIndex - 1];
+function renderCell({
+  item: { section, block, index, count },
+}: {
+  item: PreviewCell;
+}): ReactElement {
   return (
-    <Column style={cellIndex === section.blocks.length && styles.lastCell}>
-      <CardCell index={cellIndex} count={section.blocks.length + 1}>
+    <Column style={index === count - 1 && styles.lastCell}>
+      <CardCell index={index} count={count}>
         <Column style={styles.cell}>
           {block ? <ReportBlockView block={block} /> : <SectionTitle section={section} />}
         </Column>
@@ -46,7 +74,7 @@ function renderItem({ item: { section, cellIndex } }: { item: PageItem }): React
   );
 }
 
-/** Draws each section of `report` as one card. */
+/** Draws each section of `report` as one card, and builds more sections as the list scrolls. */
 export function ReportPages({
   report,
   header,
@@ -54,25 +82,30 @@ export function ReportPages({
   report: Report;
   header: ReactNode;
 }): ReactElement {
-  const items = report.sections.flatMap((section, sectionIndex) =>
-    Array.from({ length: section.blocks.length + 1 }, (_, cellIndex) => ({
-      key: `${sectionIndex} ${cellIndex}`,
-      section,
-      cellIndex,
-    })),
+  const [sectionCount, setSectionCount] = useState(SECTIONS_PER_PAGE);
+  const cells = useMemo(
+    () =>
+      report.sectionBuilders
+        .slice(0, sectionCount)
+        .flatMap((buildSection, index) => listCells(buildSection(), index)),
+    [report, sectionCount],
   );
   return (
     <ContentList
       header={header}
-      data={items}
-      renderItem={renderItem}
+      data={cells}
+      renderItem={renderCell}
       initialNumToRender={7}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={4}
+      onEndReached={() => {
+        if (sectionCount < report.sectionBuilders.length)
+          setSectionCount(sectionCount + SECTIONS_PER_PAGE);
+      }}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { padding: SPACING.lg },
+  cell: { paddingHorizontal: SPACING.lg, paddingVertical: 14 },
   lastCell: { marginBottom: SPACING.md },
 });

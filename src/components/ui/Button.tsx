@@ -71,7 +71,7 @@ export function Button({
           colors={BUTTON_GRADIENT}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 1 }}
-          style={styles.gradient}
+          style={StyleSheet.absoluteFill}
         />
       )}
       {isBusy ? (
@@ -110,7 +110,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.input,
     gap: 6,
   },
-  gradient: { ...StyleSheet.absoluteFill, zIndex: -1 },
   title: { flexShrink: 1 },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.accentSurface },

@@ -4,7 +4,7 @@ import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { SPACING } from '@/constants/layout';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
-import { contentStyles, SCROLL_PROPS } from './Screen';
+import { contentStyles } from './Screen';
 
 interface ContentListProps<Item> extends FlatListProps<Item> {
   /** Cards above the rows. */
@@ -28,7 +28,8 @@ export function ContentList<Item>({
       <FlatList
         ref={listRef}
         innerViewRef={contentRef as RefObject<View>}
-        {...SCROLL_PROPS}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         windowSize={7}
         contentContainerStyle={[contentStyles.padded, !isFullWidth && contentStyles.bounded]}
         ListHeaderComponent={

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
+import { useGoBack } from '@/hooks/useGoBack';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -20,7 +20,7 @@ interface StackHeaderProps {
 
 /** The bar of a pushed screen, with its Back button. */
 export function StackHeader({ title, isOnHero, action }: StackHeaderProps): ReactElement {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   return (
     <Row style={[styles.stackHeader, { marginTop: insets.top }]}>
@@ -28,7 +28,7 @@ export function StackHeader({ title, isOnHero, action }: StackHeaderProps): Reac
         label="Back"
         icon={ChevronLeft}
         variant={isOnHero ? 'onHero' : 'plain'}
-        onPress={() => navigation.goBack()}
+        onPress={goBack}
       />
       <Column isFlexible>
         {title !== undefined && (

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { useColors } from '@/context/theme';
 
@@ -14,9 +14,13 @@ interface IconProps {
 }
 
 /** An icon is decorative: the text or the control that it belongs to has the label. */
-export function Icon({ glyph: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  color = 'text',
+  size = 20,
+}: IconProps): ReactElement {
   const colors = useColors();
   return (
     <Glyph aria-hidden size={size} color={getTextColor(colors, color)} style={{ flexShrink: 0 }} />
   );
-}
+});

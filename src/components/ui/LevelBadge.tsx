@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Target from 'lucide-react-native/icons/target';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -18,7 +18,13 @@ const LEVEL_ICONS: Record<Level, IconGlyph> = {
   frustrational: TriangleAlert,
 };
 
-export function LevelBadge({ level, isLarge }: { level: Level; isLarge?: boolean }): ReactElement {
+export const LevelBadge = memo(function LevelBadge({
+  level,
+  isLarge,
+}: {
+  level: Level;
+  isLarge?: boolean;
+}): ReactElement {
   const colors = useColors();
   return (
     <View
@@ -30,7 +36,7 @@ export function LevelBadge({ level, isLarge }: { level: Level; isLarge?: boolean
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -26,12 +26,6 @@ export const contentStyles = StyleSheet.create({
   spaced: { gap: SPACING.md },
 });
 
-/** The keyboard behavior of every vertical scroll view and list. */
-export const SCROLL_PROPS = {
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: 'on-drag',
-} as const;
-
 /** The root of a tab. It starts under the status bar, and the tab bar is its lower edge. */
 export function TabScreen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -120,7 +114,8 @@ export function ScrollContent({ banner, onScroll, children }: ScrollContentProps
         ref={scrollRef}
         onScroll={onScroll}
         scrollEventThrottle={16}
-        {...SCROLL_PROPS}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.scrollContent}
       >
         {banner}

@@ -7,7 +7,14 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -74,6 +81,11 @@ export function Sheet({
   );
   const topInset = insets.top + SPACING.sm;
 
+  const snapPoints = useMemo(
+    () => [Math.min(MAX_SHEET_HEIGHT, height - topInset)],
+    [height, topInset],
+  );
+
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
       <BottomSheetBackdrop
@@ -100,7 +112,7 @@ export function Sheet({
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        snapPoints={[Math.min(MAX_SHEET_HEIGHT, height - topInset)]}
+        snapPoints={snapPoints}
         topInset={topInset}
         enableDynamicSizing={false}
         enablePanDownToClose={!isLocked}
