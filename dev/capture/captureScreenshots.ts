@@ -13,6 +13,10 @@ for (const [scenarioName, runScenario] of Object.entries(SCENARIOS)) {
       stateCount += 1;
       const fileName = `${scenarioName}-${String(stateCount).padStart(2, '0')}-${stateName}.png`;
       await preview.page.waitForTimeout(ANIMATION_SETTLE_MS);
+      await preview.page
+        .locator('[data-testid=chartFrame]:empty:visible')
+        .first()
+        .waitFor({ state: 'detached' });
       await preview.page.screenshot({ path: path.join(OUTPUT_DIRECTORY, project.name, fileName) });
     });
   });

@@ -8,6 +8,7 @@ export const students: Scenario = async (preview, visitState) => {
   await preview.getControl('checkbox', /^Instructional/).click();
   await preview.press(/^Change sort/);
   await visitState('filtered');
+  await preview.choose('Sort by first name');
   await preview.fill('Search students', 'xyz');
   await visitState('no-matches');
   await preview.press('Add student');
@@ -67,6 +68,7 @@ export const reports: Scenario = async (preview, visitState) => {
 
 export const edgeCases: Scenario = async (preview, visitState) => {
   await preview.launch('data=edgeCases');
+  await visitState('backup-reminder');
   await scrollToEnd(preview);
   await visitState('assess');
   await preview.openSetup('Live Assessment');
@@ -78,6 +80,8 @@ export const edgeCases: Scenario = async (preview, visitState) => {
   await preview.launch('data=edgeCases');
   await preview.openTab('Students');
   await visitState('students');
+  await preview.choose('Archived');
+  await visitState('archived');
   await preview.openTab('History');
   await visitState('history');
   await preview.press(/^Alexandria/);

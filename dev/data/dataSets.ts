@@ -13,6 +13,8 @@ const DAY_MS = 86_400_000;
 export interface DataSet {
   students: Student[];
   assessments: Assessment[];
+  /** Otherwise the last backup predates only the latest few records. */
+  hasNoBackup?: boolean;
 }
 
 /** Invented names. */
@@ -135,6 +137,6 @@ export async function insertDataSet(
   });
   await repository.updateSettings({
     lastUsedGrade: '2',
-    lastBackupAt: assessments.at(-5)?.createdAt ?? null,
+    lastBackupAt: dataSet.hasNoBackup ? null : (assessments.at(-5)?.createdAt ?? null),
   });
 }

@@ -16,7 +16,7 @@ const LONGEST_NOTES = 'Read carefully and went back to fix the longer words with
 
 /** Values at the limits, other scripts, and the records that are hardest to chart. */
 export function createEdgeCaseData(random: Random, now: Date): DataSet {
-  const dataSet: DataSet = { students: [], assessments: [] };
+  const dataSet: DataSet = { students: [], assessments: [], hasNoBackup: true };
 
   function addStudent(
     fields: Partial<StudentInput>,

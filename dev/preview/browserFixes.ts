@@ -20,10 +20,10 @@ html, body, #root { height: 100%; margin: 0; overflow: hidden; }
 /* An iOS switch in place of react-native-web's Material one. */
 div:has(> input[role="switch"]) { width: 51px !important; height: 31px !important; }
 div:has(> input[role="switch"]) > div:nth-child(1) { height: 31px !important; border-radius: 16px !important; }
-div:has(> input[role="switch"]) > div:nth-child(2) { width: 27px !important; height: 27px !important; margin-left: 2px !important; background: white !important; }
+div:has(> input[role="switch"]) > div:nth-child(2) { width: 27px !important; height: 27px !important; margin: 2px 0 0 2px !important; background: white !important; }
 div:has(> input[role="switch"]:checked) > div:nth-child(2) { margin-left: -29px !important; }
 
-input[type="datetime-local"] { height: 44px; max-width: 100%; padding: 0 12px; border: 0; border-radius: 10px; font: 16px system-ui; background: light-dark(#eeeef0, #34323f); }
+input[type="datetime-local"] { box-sizing: border-box; height: 44px; max-width: 100%; padding: 0 12px; border: 0; border-radius: 10px; font: 16px system-ui; background: light-dark(#eeeef0, #34323f); }
 
 dialog { width: 270px; padding: 20px 0 0; border: 0; border-radius: 14px; text-align: center; font: 13px/1.35 system-ui; background: light-dark(#f2f2f2, #2c2c2e); }
 dialog::backdrop { background: rgba(0, 0, 0, 0.3); }

@@ -11,8 +11,10 @@ export interface ThemeColors {
   surface: string;
   surfaceMuted: string;
   border: string;
-  /** For the outline of a control, which must stand out more than a divider. */
-  controlBorder: string;
+  /** For inputs and chips, which must stand out more than a divider. */
+  inputBorder: string;
+  /** For neutral shapes, such as the track of a switch. */
+  neutralFill: string;
   text: string;
   textSecondary: string;
   textMuted: string;
@@ -43,7 +45,8 @@ export const LIGHT_COLORS: ThemeColors = {
   surface: '#FFFFFF',
   surfaceMuted: '#EFEDF7',
   border: '#E6E3F0',
-  controlBorder: '#B9B4CE',
+  inputBorder: '#DBD7EA',
+  neutralFill: '#B9B4CE',
   text: '#1A1A2E',
   textSecondary: '#4A4A68',
   textMuted: '#666682',
@@ -69,7 +72,8 @@ export const DARK_COLORS: ThemeColors = {
   surface: '#1C1930',
   surfaceMuted: '#282443',
   border: '#302B4D',
-  controlBorder: '#5A5480',
+  inputBorder: '#453F6B',
+  neutralFill: '#5A5480',
   text: '#F4F2FF',
   textSecondary: '#C5C1DE',
   textMuted: '#A09BBF',

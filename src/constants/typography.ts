@@ -1,6 +1,6 @@
 export type FontWeight = '400' | '500' | '600' | '700';
 
-export const FONT_FAMILIES: Record<FontWeight, string> = {
+const FONT_FAMILIES: Record<FontWeight, string> = {
   '400': 'Poppins_400Regular',
   '500': 'Poppins_500Medium',
   '600': 'Poppins_600SemiBold',

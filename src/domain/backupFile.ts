@@ -9,7 +9,7 @@ import type { Assessment, Student } from './types';
 import { UserFacingError } from './userFacingError';
 
 const BACKUP_FORMAT = 'readtally-backup';
-export const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTES = 64 * BYTES_PER_MEGABYTE;
 
 export const BACKUP_TOO_LARGE_MESSAGE =

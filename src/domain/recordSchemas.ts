@@ -55,7 +55,7 @@ export function createIntegerSchema(
   );
 }
 
-export const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 
 /** Only the `toISOString` format is accepted, because SQL orders timestamps as text. */
 export const timestampSchema = v.pipe(
@@ -66,7 +66,7 @@ export const timestampSchema = v.pipe(
 export const gradeSchema = v.picklist(GRADES, 'Choose a grade.');
 export const wordCountSchema = createIntegerSchema(1, MAX_TOTAL_WORDS);
 
-export const timestampEntries = { createdAt: timestampSchema, updatedAt: timestampSchema };
+const timestampEntries = { createdAt: timestampSchema, updatedAt: timestampSchema };
 
 export const studentEntries = {
   id: idSchema,

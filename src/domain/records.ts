@@ -44,13 +44,6 @@ export function buildAssessment(input: AssessmentInput, timestamps: Timestamps):
 
 export type AssessmentSortKey = Pick<Assessment, 'assessedAt' | 'createdAt' | 'id'>;
 
-export function compareNewestFirst(first: AssessmentSortKey, second: AssessmentSortKey): number {
-  for (const field of ['assessedAt', 'createdAt', 'id'] as const) {
-    if (first[field] !== second[field]) return first[field] < second[field] ? 1 : -1;
-  }
-  return 0;
-}
-
 export function getPassage(
   record: Pick<
     AssessmentInput,

@@ -1,8 +1,8 @@
 import type { MarkType } from './liveSession';
 
-export const MULTI_TOUCH_WINDOW_MS = 80;
+const MULTI_TOUCH_WINDOW_MS = 80;
 export const LONG_PRESS_MS = 700;
-export const MAX_TAP_DISTANCE = 25;
+const MAX_TAP_DISTANCE = 25;
 
 export type TouchInput =
   | { kind: 'down'; id: number; x: number; y: number; timeMs: number; surfaceWidth: number }

@@ -10,7 +10,7 @@ type RecordPosition = Pick<AssessmentInput, 'id' | 'studentId' | 'assessedAt'>;
 const UNSAVED_CREATED_AT = '9999';
 
 /** Returns the student's 9 records before `record`, newest first. `record` need not be saved. */
-export async function listPreviousRecords(
+async function listPreviousRecords(
   repository: Repository,
   record: RecordPosition,
 ): Promise<Assessment[]> {

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { useServices } from '@/context/servicesContext';
 import { createDraft } from '@/domain/draft';
 import type { SetupFormOutput } from '@/domain/formSchemas';
@@ -13,16 +11,15 @@ import { useRefreshQueries, useStudents } from './queries';
 import { useUpdateSettings } from './useUpdateSettings';
 
 /** Returns the function that creates the draft from the Setup form and opens its first screen. */
-export function useStartAssessment({
-  mode,
-  previousRecord,
-}: SetupRequest): (values: SetupFormOutput) => Promise<void> {
+export function useStartAssessment(
+  { mode, previousRecord }: SetupRequest,
+  newStudentId: string,
+): (values: SetupFormOutput) => Promise<void> {
   const { openDraft } = useStackReset();
   const { repository, createId } = useServices();
   const students = useStudents().data;
   const refreshQueries = useRefreshQueries();
   const updateSettings = useUpdateSettings();
-  const [newStudentId] = useState(createId);
 
   async function resolveStudent({
     isNew,

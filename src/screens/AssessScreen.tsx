@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FirstStepsCard } from '@/components/assess/FirstStepsCard';
 import { ModeButtons } from '@/components/assess/ModeButtons';
@@ -26,6 +26,11 @@ import type { TabScreenProps } from '@/navigation/routes';
 
 import { BackupNotice, UnfinishedDraftNotice } from './AssessNotices';
 
+const MIN_ROW_COUNT = 3;
+// Estimates, from which a wide window gets as many rows as fit.
+const ROW_HEIGHT = 66;
+const FIXED_CONTENT_HEIGHT = 500;
+
 function getGreeting(now: Date): string {
   if (now.getHours() < 12) return 'Good morning';
   return now.getHours() < 17 ? 'Good afternoon' : 'Good evening';
@@ -34,7 +39,10 @@ function getGreeting(now: Date): string {
 export function AssessScreen({ navigation }: TabScreenProps<'Assess'>): ReactElement {
   const now = useNow();
   const { isWide } = useLayout();
-  const rowCount = isWide ? 4 : 3;
+  const { height } = useWindowDimensions();
+  const rowCount = isWide
+    ? Math.max(MIN_ROW_COUNT, Math.floor((height - FIXED_CONTENT_HEIGHT) / ROW_HEIGHT))
+    : MIN_ROW_COUNT;
   const openSetup = useOpenSetup();
   const students = useStudents();
   const recentRecords = useAssessments({ range: 'allTime', limit: rowCount });

@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { startOfDay } from 'date-fns/startOfDay';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import * as v from 'valibot';
@@ -30,7 +30,8 @@ import { useSettingsStore } from '@/stores/settingsStore';
 import { useSetupStore, type SetupRequest } from '@/stores/setupStore';
 
 export function SetupSheet({ request }: { request: SetupRequest }): ReactElement {
-  const { confirm } = useServices();
+  const { confirm, createId } = useServices();
+  const [newStudentId] = useState(createId);
   const sheetRef = useRef<SheetHandle>(null);
   const hasStartedRef = useRef(false);
   const now = useNow();
@@ -39,7 +40,7 @@ export function SetupSheet({ request }: { request: SetupRequest }): ReactElement
   const recordsOfToday =
     useAssessments({ range: 'allTime', since: startOfDay(now).toISOString() }).data ?? [];
   const lastUsedGrade = useSettingsStore((settings) => settings.lastUsedGrade);
-  const startAssessment = useStartAssessment(request);
+  const startAssessment = useStartAssessment(request, newStudentId);
   const startTask = useTask("The assessment couldn't be started.");
 
   const form = useForm({
@@ -112,7 +113,8 @@ export function SetupSheet({ request }: { request: SetupRequest }): ReactElement
         {students.data ? (
           <>
             <SetupStudentFields
-              students={students.data}
+              // A student who was just added must not appear as a namesake while the sheet closes.
+              students={students.data.filter(({ id }) => id !== newStudentId)}
               completedIds={completedIds}
               isNextStudent={request.previousRecord !== undefined}
             />

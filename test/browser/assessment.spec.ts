@@ -88,6 +88,15 @@ test.describe('a running session', () => {
   });
 });
 
+test('the Setup sheet opens and closes with Reduce Motion on', async ({ preview }) => {
+  await preview.page.emulateMedia({ reducedMotion: 'reduce' });
+  await preview.launch();
+
+  await preview.startFirstSession('Mia T', 100);
+
+  await expect(preview.getControl('button', 'Pause')).toBeVisible();
+});
+
 test('a swipe deletes a record', async ({ preview }) => {
   await preview.launch('data=edgeCases');
   await openStudent(preview, '<img');

@@ -13,7 +13,7 @@ import { NOW } from './builders';
 import { createFakeServices } from './fakeServices';
 import { openSqliteStorage, type StoredData } from './storage';
 
-export const PHONE_WIDTH = 393;
+const PHONE_WIDTH = 393;
 export const TABLET_WIDTH = 1194;
 
 type Name = string | RegExp;
@@ -31,7 +31,7 @@ export async function flushUpdates() {
   for (let pass = 0; pass < 4; pass += 1) await advanceTime(0);
 }
 
-export async function setWindowWidth(width: number) {
+async function setWindowWidth(width: number) {
   const size = { width, height: 852, scale: 3, fontScale: 1 };
   await act(async () => Dimensions.set({ window: size, screen: size }));
 }
@@ -102,7 +102,7 @@ export const enterText = (label: Name, text: string) => fireOnLabel(label, 'chan
 export const setSwitch = (label: Name, value: boolean) => fireOnLabel(label, 'valueChange', value);
 
 /** The sheet's animation needs native layout, so the test reports its end. */
-export async function completeSheetClosing() {
+async function completeSheetClosing() {
   await act(async () =>
     screen.UNSAFE_getAllByProps({ keyboardBehavior: 'extend' })[0]!.props.onClose(),
   );

@@ -8,13 +8,20 @@ import { getDraftStudentId, type Draft } from '@/domain/draft';
 import {
   buildAssessment,
   buildStudent,
-  compareNewestFirst,
+  type AssessmentSortKey,
   getNextTimestamps,
 } from '@/domain/records';
 import { sumAccuracy } from '@/domain/scoring';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { compareText, getSearchTerms, matchesSearchTerms } from '@/domain/text';
 import type { Assessment, AssessmentInput, Student, Timestamps } from '@/domain/types';
+
+function compareNewestFirst(first: AssessmentSortKey, second: AssessmentSortKey): number {
+  for (const field of ['assessedAt', 'createdAt', 'id'] as const) {
+    if (first[field] !== second[field]) return first[field] < second[field] ? 1 : -1;
+  }
+  return 0;
+}
 
 /** An in-memory `Repository`. The contract suite holds it to the behavior of the SQLite one. */
 export function createFakeRepository(): Repository {

@@ -75,7 +75,7 @@ export function MarkZone({
       style={[
         styles.zone,
         isDimmed
-          ? { borderColor: colors.controlBorder, borderStyle: 'dashed' }
+          ? { borderColor: colors.neutralFill, borderStyle: 'dashed' }
           : { borderColor: activeSurface, backgroundColor: activeSurface },
       ]}
     >

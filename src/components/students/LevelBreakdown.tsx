@@ -38,8 +38,7 @@ export function LevelBreakdown({
               styles.segment,
               {
                 flex: counts[level],
-                backgroundColor:
-                  level === 'notAssessed' ? colors.controlBorder : colors[level].fill,
+                backgroundColor: level === 'notAssessed' ? colors.neutralFill : colors[level].fill,
               },
             ]}
           />

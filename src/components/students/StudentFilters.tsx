@@ -2,6 +2,7 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState, type ReactElement } from 'react';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Stack';
 import {
   STUDENT_SORTS,
   STUDENT_STATUS_LABELS,
@@ -53,7 +54,7 @@ export function StudentFilters(props: StudentFiltersProps): ReactElement {
 
   if (isChoosingSort) {
     return (
-      <ChipRow key="sort">
+      <Row isWrapping>
         {STUDENT_SORTS.map((option) => (
           <Chip
             key={option}
@@ -66,11 +67,11 @@ export function StudentFilters(props: StudentFiltersProps): ReactElement {
             }}
           />
         ))}
-      </ChipRow>
+      </Row>
     );
   }
   return (
-    <ChipRow key="filters">
+    <ChipRow>
       <Chip
         title={SORT_LABELS[sort]}
         label={`Change sort, now ${SORT_LABELS[sort].toLowerCase()}`}

@@ -34,7 +34,7 @@ export function StudentHeader({
   onAssess,
 }: StudentHeaderProps): ReactElement {
   const { isStacked } = useLayout();
-  const hasOwnRow = !isEmbedded && (isStacked || student.name.length > MAX_SHARED_ROW_NAME_LENGTH);
+  const hasOwnRow = isStacked || student.name.length > MAX_SHARED_ROW_NAME_LENGTH;
   const editButton = (
     <TextButton
       title="Edit"
@@ -74,22 +74,27 @@ export function StudentHeader({
           {joinDetails(formatGradeAndGroup(student), !isActive(student) && 'Archived')}
         </AppText>
       </Column>
-      {isEmbedded && editButton}
+      {!hasOwnRow && isEmbedded && editButton}
       {!hasOwnRow && assessButton}
     </Row>
   );
-  if (isEmbedded) return <Column style={styles.embedded}>{identity}</Column>;
+  const buttons = (
+    <Row gap="lg" style={isEmbedded && styles.embeddedButtons}>
+      {editButton}
+      {hasOwnRow && assessButton}
+    </Row>
+  );
+  if (isEmbedded) {
+    return (
+      <Column gap="xs" style={styles.embedded}>
+        {hasOwnRow && buttons}
+        {identity}
+      </Column>
+    );
+  }
   return (
     <ScreenHero style={styles.hero}>
-      <StackHeader
-        isOnHero
-        action={
-          <Row gap="lg">
-            {editButton}
-            {hasOwnRow && assessButton}
-          </Row>
-        }
-      />
+      <StackHeader isOnHero action={buttons} />
       {identity}
     </ScreenHero>
   );
@@ -103,5 +108,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADIUS.sheet,
   },
   embedded: { paddingVertical: SPACING.sm },
+  embeddedButtons: { alignSelf: 'flex-end', paddingHorizontal: SCREEN_PADDING },
   identity: { paddingHorizontal: SCREEN_PADDING },
 });

@@ -91,7 +91,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: 14,
     borderRadius: RADIUS.hero,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accent },

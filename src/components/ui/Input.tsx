@@ -71,7 +71,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.input,
     borderWidth: 1.5,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
     color: colors.text,
     fontSize: TEXT_VARIANTS.input.fontSize,

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { MIN_TARGET_SIZE, RADIUS } from '@/constants/layout';
 import { createThemedStyles } from '@/context/theme';
+import { useLayout } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -36,6 +37,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const { isStacked } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -47,7 +49,7 @@ export function SegmentedControl<Value>({
             label={option.label ?? option.title}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isStacked && styles.stackedSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <AppText
@@ -80,10 +82,12 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TARGET_SIZE,
     padding: 3,
   },
+  // Seven grades then wrap as four and three, not six and one.
+  stackedSegment: { minWidth: '24%' },
   thumb: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
+
     borderRadius: RADIUS.input - 3,
   },
   selectedThumb: { backgroundColor: colors.accent },

@@ -166,7 +166,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: 'center',
     marginVertical: SPACING.sm,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.controlBorder,
+    backgroundColor: colors.neutralFill,
   },
   header: { paddingLeft: SCREEN_PADDING, paddingRight: SPACING.xs },
   viewport: { flex: 1 },

@@ -16,7 +16,7 @@ const TONE_COLORS: Record<NonNullable<Statistic['tone']>, TextColor> = {
 
 export function StatisticGrid({ statistics }: { statistics: Statistic[] }): ReactElement {
   const styles = useStyles();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isStacked } = useLayout();
   const hasTwoColumns = isLargeText || statistics.length % 3 !== 0;
   return (
     <View style={styles.grid}>
@@ -29,12 +29,12 @@ export function StatisticGrid({ statistics }: { statistics: Statistic[] }): Reac
           style={[styles.tile, hasTwoColumns && styles.halfWidth]}
         >
           <AppText
-            variant="statistic"
+            variant={isStacked ? 'bodyStrong' : 'statistic'}
             color={TONE_COLORS[tone]}
             align="center"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={2}
           >
             {value}
           </AppText>

@@ -38,7 +38,7 @@ export function Toggle({ label, description, value, onChange }: ToggleProps): Re
         accessibilityHint={description}
         value={value}
         onValueChange={onChange}
-        trackColor={{ true: colors.accent, false: colors.controlBorder }}
+        trackColor={{ true: colors.accent, false: colors.neutralFill }}
         style={styles.switch}
       />
     </Row>
