@@ -11,10 +11,10 @@ export interface Storage {
 
 export async function createStorage(connection: SqlConnection): Promise<Storage> {
   // These pragmas apply to one connection, and foreign_keys has no effect inside a transaction.
-  // cache_size is in KiB when negative; 32 MiB holds 20,000 records, which a search scans.
-  await connection.execAsync(
-    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -32768;',
-  );
+  await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;');
+  // A search scans every record. Pages of 16 KiB, which apply only to a new file, make that fewer
+  // reads, and a cache of 32 MiB holds 20,000 records.
+  await connection.execAsync('PRAGMA page_size = 16384; PRAGMA cache_size = -32768;');
   const database = createDatabase(connection);
   await migrateDatabase(database);
   return { database, repository: createSqliteRepository(database) };

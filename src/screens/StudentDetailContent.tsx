@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import BookOpenCheck from 'lucide-react-native/icons/book-open-check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TrendOverview } from '@/components/charts/TrendOverview';
@@ -23,12 +23,20 @@ import { TextButton } from '@/components/ui/TextButton';
 import { SPACING } from '@/constants/layout';
 import { isActive } from '@/domain/studentList';
 import { TOO_FEW_RECORDS_MESSAGE } from '@/domain/trends';
-import type { AssessmentInput, AssessmentMode, RangeFilter, StudentSummary } from '@/domain/types';
+import type {
+  Assessment,
+  AssessmentInput,
+  AssessmentMode,
+  RangeFilter,
+  StudentSummary,
+} from '@/domain/types';
 import { useAssessments } from '@/hooks/queries';
 import { useDeleteAssessment } from '@/hooks/useDeleteAssessment';
 import { useNow } from '@/hooks/useNow';
 import { useOpenSetup } from '@/hooks/useOpenSetup';
 import { useSettingsStore } from '@/stores/settingsStore';
+
+const NO_RECORDS: Assessment[] = [];
 
 interface StudentDetailContentProps {
   student: StudentSummary;
@@ -50,7 +58,9 @@ export function StudentDetailContent({
   const [range, setRange] = useState<RangeFilter>('last10');
   const studentId = student.id;
   const query = useAssessments({ range, studentId });
-  const records = query.isError ? [] : (query.data ?? []);
+  const records = (!query.isError && query.data) || NO_RECORDS;
+  // The rows are under the charts, so they render after the top of the screen has shown.
+  const rows = useDeferredValue(records);
   const hasRecords = student.latestAssessment !== null || records.length > 0;
   const openRecord = useCallback(
     (assessmentId: string) => navigation.navigate('SavedResults', { assessmentId }),
@@ -118,10 +128,10 @@ export function StudentDetailContent({
       <ContentList
         isFullWidth
         header={header}
-        data={records}
+        data={rows}
         keyExtractor={(record) => record.id}
         renderItem={({ item, index }) => (
-          <CardCell index={index} count={records.length}>
+          <CardCell index={index} count={rows.length}>
             <SwipeableRecordRow
               record={item}
               primarySpeed={primarySpeed}
@@ -131,8 +141,8 @@ export function StudentDetailContent({
             />
           </CardCell>
         )}
-        initialNumToRender={2}
-        ListEmptyComponent={renderEmptyState()}
+
+        ListEmptyComponent={records.length === 0 ? renderEmptyState() : null}
       />
       {savedRecord && (
         <ActionBar hasBottomInset={!isEmbedded}>

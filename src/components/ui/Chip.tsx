@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/theme';

@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { FlatList } from 'react-native-gesture-handler';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/layout';
 import { groupByKey, splitIntoChunks } from '@/domain/collections';
@@ -84,6 +83,7 @@ export function StudentPicker({
             data={splitIntoChunks(matches, rowCount)}
             keyExtractor={(column) => column[0]?.id ?? ''}
             renderItem={({ item: column }) => <Column gap="sm">{column.map(renderChip)}</Column>}
+            initialNumToRender={5}
             windowSize={5}
           />
         )}
