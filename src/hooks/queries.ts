@@ -10,6 +10,7 @@ import { useCallback } from 'react';
 import { useServices } from '@/context/servicesContext';
 import { listDatesPendingBackup, listRecentPassages } from '@/database/classQueries';
 import type { AssessmentFilter, Repository } from '@/database/repository';
+import { yieldToEventLoop } from '@/domain/progress';
 import type { AssessmentWithStudent, Passage, StudentSummary } from '@/domain/types';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -61,9 +62,11 @@ export function useDatesPendingBackup(): UseQueryResult<string[]> {
 /** Returns the function to call after a write. It resolves when the visible queries are current. */
 export function useRefreshQueries(): () => Promise<void> {
   const queryClient = useQueryClient();
-  return useCallback(() => {
+  return useCallback(async () => {
     // An inactive query would show its outdated result for a moment when its screen opens again.
     queryClient.removeQueries({ type: 'inactive' });
-    return queryClient.invalidateQueries();
+    // A screen that opens after the write queues its read before those of the hidden tabs.
+    await yieldToEventLoop();
+    await queryClient.invalidateQueries();
   }, [queryClient]);
 }

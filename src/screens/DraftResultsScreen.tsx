@@ -43,7 +43,7 @@ function DraftResults({ draft }: { draft: Draft }): ReactElement {
     await repository.saveAssessment(input);
     openSavedRecordStudent(input, isWide);
     setDraft(null);
-    void refreshQueries();
+    await refreshQueries();
   }
 
   return (

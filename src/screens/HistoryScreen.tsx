@@ -139,7 +139,11 @@ export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactE
         }}
         ListFooterComponent={
           history.isFetchingNextPage ? (
-            <ActivityIndicator aria-label="Loading more" style={styles.laterPeriodHeader} />
+            <ActivityIndicator
+              accessible
+              accessibilityLabel="Loading more"
+              style={styles.laterPeriodHeader}
+            />
           ) : null
         }
         ListEmptyComponent={

@@ -103,7 +103,7 @@ export function Sheet({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onRequestClose}
       style={StyleSheet.absoluteFill}
     >

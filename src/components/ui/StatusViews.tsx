@@ -68,7 +68,12 @@ export function PendingState({ subject, query }: PendingStateProps): ReactElemen
   }
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={`Loading ${subject}`} size="large" color={colors.accent} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={`Loading ${subject}`}
+        size="large"
+        color={colors.accent}
+      />
     </View>
   );
 }

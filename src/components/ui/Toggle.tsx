@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { MIN_TARGET_SIZE } from '@/constants/layout';
 import { useColors } from '@/context/theme';
 
 import { AppText } from './AppText';
 import { Row } from './Stack';
+import { Touchable } from './Touchable';
 
 interface ToggleProps {
   label: string;
@@ -19,7 +20,8 @@ export function Toggle({ label, description, value, onChange }: ToggleProps): Re
   const colors = useColors();
   return (
     <Row gap="md">
-      <Pressable
+      <Touchable
+        label=""
         aria-hidden
         accessible={false}
         tabIndex={-1}
@@ -32,9 +34,9 @@ export function Toggle({ label, description, value, onChange }: ToggleProps): Re
             {description}
           </AppText>
         )}
-      </Pressable>
+      </Touchable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         accessibilityHint={description}
         value={value}
         onValueChange={onChange}
