@@ -95,7 +95,11 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
-{ selector: 'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name="aria-label"]', message: 'This component ignores aria-label on iOS. Use accessibilityLabel.' },
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Switch|ActivityIndicator)$/] > JSXAttribute[name.name="aria-label"]',
+          message: 'This component ignores aria-label on iOS. Use accessibilityLabel.',
+        },
         {
           selector:
             'MemberExpression > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',

@@ -30,7 +30,6 @@ export const firstLaunch: Scenario = async (preview, visitState) => {
 };
 
 export const liveSession: Scenario = async (preview, visitState) => {
-  await preview.page.clock.install();
   await preview.launch('data=sample');
   await visitState('assess');
   await scrollToEnd(preview);
@@ -75,7 +74,6 @@ export const liveSession: Scenario = async (preview, visitState) => {
 };
 
 export const liveLimits: Scenario = async (preview, visitState) => {
-  await preview.page.clock.install();
   await preview.launch('data=sample');
   await preview.openSetup('Live Assessment');
   await fillSetup(preview, 'Zoe Kim', 'Short list', 3);

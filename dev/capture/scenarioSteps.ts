@@ -42,7 +42,6 @@ export async function fillSetup(
   await preview.fill('Total words', String(wordCount));
 }
 
-/** Advances the page's monotonic clock. Requires `page.clock.install()` before the launch. */
 export async function advanceTime({ page }: PreviewPage, durationMs: number): Promise<void> {
   await page.clock.fastForward(durationMs);
 }

@@ -3,6 +3,9 @@ import { test as baseTest, expect } from '@playwright/test';
 import { DEVICES, PreviewPage, type Device } from './previewPage';
 import { startPreviewServer } from './previewServer';
 
+/** The generated data and the norms depend on the date. The clock runs on from this time. */
+const START_TIME = '2027-01-12T09:41:00-06:00';
+
 export interface PreviewOptions {
   device: Device;
   fontScale: number;
@@ -21,6 +24,7 @@ export const test = baseTest.extend<PreviewOptions & { preview: PreviewPage }, {
     { scope: 'worker' },
   ],
   preview: async ({ page, context, origin, device, fontScale }, provide) => {
+    await page.clock.install({ time: START_TIME });
     const problems: string[] = [];
     page.on('pageerror', (error) => problems.push(`Page error: ${error.stack}`));
     context.on('request', (request) => {

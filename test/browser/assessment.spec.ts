@@ -15,7 +15,6 @@ async function expectCounts(preview: PreviewPage, errorCount: number, selfCorrec
 
 test.describe('a running session', () => {
   test.beforeEach(async ({ preview }) => {
-    await preview.page.clock.install();
     await preview.launch();
     await preview.startFirstSession('Mia T', 100);
   });
@@ -107,7 +106,6 @@ test('a swipe deletes a record', async ({ preview }) => {
 });
 
 test('a whole class is assessed in a row without typing', async ({ preview }) => {
-  await preview.page.clock.install();
   await preview.launch('data=sample');
   await preview.openSetup('Live Assessment');
   await preview.choose(/ words$/);

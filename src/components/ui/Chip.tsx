@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { MIN_TARGET_SIZE, RADIUS, SCREEN_PADDING, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/theme';
+import { useLayout } from '@/hooks/useLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconGlyph } from './Icon';
@@ -11,7 +12,7 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   title: string;
-  /** A second line, or with `isInline` a suffix that is never truncated. */
+  /** A second line, or with `isInline` a suffix on the same line. */
   detail?: string;
   isInline?: boolean;
   /** What VoiceOver reads, if the text alone is ambiguous. */
@@ -32,9 +33,16 @@ export function Chip({
   onPress,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useLayout();
+  const lineLimit = isLargeText ? undefined : 1;
+  const isSameLine = isInline && !isLargeText;
   const color = isSelected ? 'onAccent' : 'text';
   const detailText = detail ? (
-    <AppText variant="small" color={isSelected ? 'onAccent' : 'textMuted'} numberOfLines={1}>
+    <AppText
+      variant="small"
+      color={isSelected ? 'onAccent' : 'textMuted'}
+      numberOfLines={lineLimit}
+    >
       {detail}
     </AppText>
   ) : null;
@@ -48,12 +56,12 @@ export function Chip({
     >
       {icon && <Icon glyph={icon} color={isSelected ? 'onAccent' : 'accentText'} size={16} />}
       <Column style={styles.text}>
-        <AppText variant="chip" color={color} numberOfLines={1}>
+        <AppText variant="chip" color={color} numberOfLines={lineLimit}>
           {title}
         </AppText>
-        {!isInline && detailText}
+        {!isSameLine && detailText}
       </Column>
-      {isInline && detailText}
+      {isSameLine && detailText}
     </Touchable>
   );
 }

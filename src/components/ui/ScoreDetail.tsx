@@ -32,8 +32,8 @@ export function ScoreDetail({ score, textLevel }: ScoreDetailProps): ReactElemen
           <AppText
             variant="caption"
             color="textMuted"
-            numberOfLines={1}
-            style={!isStacked && styles.textLevel}
+            numberOfLines={isStacked ? undefined : 1}
+            style={isStacked ? styles.wrappingTextLevel : styles.textLevel}
           >{`at ${textLevel}`}</AppText>
         ) : null}
       </View>
@@ -45,6 +45,7 @@ export function ScoreDetail({ score, textLevel }: ScoreDetailProps): ReactElemen
 const styles = StyleSheet.create({
   accuracy: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
   textLevel: { maxWidth: 58 },
+  wrappingTextLevel: { flexShrink: 1 },
   column: { alignItems: 'flex-end' },
   inline: {
     maxWidth: '100%',

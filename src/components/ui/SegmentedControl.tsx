@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { MIN_TARGET_SIZE, RADIUS } from '@/constants/layout';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { createThemedStyles } from '@/context/theme';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -37,7 +37,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const { isStacked } = useLayout();
+  const { isStacked, isLargeText } = useLayout();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -51,7 +51,13 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isStacked && styles.stackedSegment]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View
+              style={[
+                styles.thumb,
+                isLargeText && styles.paddedThumb,
+                isSelected && styles.selectedThumb,
+              ]}
+            >
               <AppText
                 variant="label"
                 weight="600"
@@ -90,5 +96,6 @@ const useStyles = createThemedStyles((colors) => ({
 
     borderRadius: RADIUS.input - 3,
   },
+  paddedThumb: { paddingHorizontal: SPACING.sm },
   selectedThumb: { backgroundColor: colors.accent },
 }));
