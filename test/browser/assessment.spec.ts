@@ -105,11 +105,11 @@ test('a swipe deletes a record', async ({ preview }) => {
   await expect(preview.getText('No assessments yet')).toBeVisible();
 });
 
-test('a whole class is assessed in a row without typing', async ({ preview }) => {
+test('a whole class is assessed in a row after typing the passage once', async ({ preview }) => {
   await preview.launch('data=sample');
   await preview.openSetup('Live Assessment');
-  await preview.choose(/ words$/);
-  await preview.choose('Whole passage');
+  await preview.fill('Passage title (optional)', 'Winter Benchmark');
+  await preview.fill('Total words', '120');
 
   for (let studentIndex = 0; studentIndex < 26; studentIndex += 1) {
     await preview.page

@@ -12,6 +12,7 @@ import { getNameVariant } from '@/constants/typography';
 import { formatRecordContext } from '@/domain/recordText';
 import type { AssessmentInput } from '@/domain/types';
 
+const TITLE = 'Results';
 /** How far the first card reaches over the hero. */
 const CARD_OVERLAP = 48;
 const OVERSCROLL_HEIGHT = 600;
@@ -36,13 +37,24 @@ export function ResultsLayout({
   const header = (
     <View style={styles.bar}>
       {isScrolled && <Hero style={StyleSheet.absoluteFill} />}
-      <StackHeader title="Results" isOnHero />
+      <StackHeader title={isScrolled ? TITLE : undefined} isOnHero />
     </View>
   );
   const banner = (
     <>
       <View style={styles.overscroll} />
-      <ScreenHero style={[styles.hero, { paddingTop: insets.top + STACK_HEADER_HEIGHT }]}>
+      <ScreenHero style={[styles.hero, { paddingTop: insets.top }]}>
+        <View style={styles.screenTitle}>
+          <AppText
+            role="heading"
+            variant="section"
+            color="onAccent"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
+            {TITLE}
+          </AppText>
+        </View>
         <View style={[contentStyles.bounded, styles.title]}>
           <AppText variant={getNameVariant(studentName)} color="onAccent" align="center">
             {studentName}
@@ -77,5 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: HERO_GRADIENT[0],
   },
   hero: { paddingBottom: CARD_OVERLAP + SPACING.xs, marginBottom: -CARD_OVERLAP },
+  screenTitle: { minHeight: STACK_HEADER_HEIGHT, justifyContent: 'center' },
   title: { paddingHorizontal: SCREEN_PADDING },
 });
