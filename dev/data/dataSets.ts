@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { assessmentTable } from '@/database/assessmentTable';
 import type { Storage } from '@/database/storage';
 import { studentTable } from '@/database/studentTable';
@@ -7,8 +9,6 @@ import { GRADES, type Assessment, type Student } from '@/domain/types';
 import { createEdgeCaseData } from './edgeCaseData';
 import { createReadingHistory, createStudent } from './generator';
 import { createRandom, type Random } from './random';
-
-const DAY_MS = 86_400_000;
 
 export interface DataSet {
   students: Student[];
@@ -50,21 +50,22 @@ const CLASS_NAMES = [
 /** A grade 2 class from September until `now`, or last year's class early in a school year. */
 function createSampleClass(random: Random, now: Date): DataSet {
   const startTime =
-    getSchoolYearStart(new Date(now.getTime() - 90 * DAY_MS)).getTime() + 35 * DAY_MS;
-  const yearEndTime = Math.min(now.getTime(), startTime + 270 * DAY_MS);
+    getSchoolYearStart(new Date(now.getTime() - 90 * millisecondsInDay)).getTime() +
+    35 * millisecondsInDay;
+  const yearEndTime = Math.min(now.getTime(), startTime + 270 * millisecondsInDay);
   const groupNames = ['Owls', 'Foxes', 'Otters'];
-  const createdAt = new Date(startTime - 7 * DAY_MS).toISOString();
+  const createdAt = new Date(startTime - 7 * millisecondsInDay).toISOString();
   const students = CLASS_NAMES.map((name, index) =>
     createStudent(random, { name, groupName: groupNames[index % 3] }, createdAt),
   );
   const assessments = students.flatMap((student, index) => {
     if (student.name === 'Amir Haddad') return [];
-    const endTime = yearEndTime - (index % 8 === 1 ? 30 + index : index % 13) * DAY_MS;
+    const endTime = yearEndTime - (index % 8 === 1 ? 30 + index : index % 13) * millisecondsInDay;
     return createReadingHistory(
       random,
       student,
       { startTime, endTime },
-      Math.round((endTime - startTime) / (17 * DAY_MS)) + 1,
+      Math.round((endTime - startTime) / (17 * millisecondsInDay)) + 1,
     );
   });
   return { students, assessments };
@@ -73,7 +74,7 @@ function createSampleClass(random: Random, now: Date): DataSet {
 /** The first student has 1 in 40 of the records. Nobody is archived, the worst case for lists. */
 function createBenchmarkData(random: Random, now: Date, yearCount: number): DataSet {
   const recordCount = 2000 * yearCount;
-  const startTime = now.getTime() - yearCount * 365 * DAY_MS;
+  const startTime = now.getTime() - yearCount * 365 * millisecondsInDay;
   const students = Array.from({ length: 60 * yearCount }, (_, index) => {
     const name = `${random.pickItem(CLASS_NAMES).split(' ')[0]} ${random.pickItem(CLASS_NAMES).split(' ')[1]}`;
     const fields = {
@@ -95,11 +96,12 @@ function createBenchmarkData(random: Random, now: Date, yearCount: number): Data
         firstStudentCount,
       );
     const endTime =
-      now.getTime() - (Math.floor(index / 60) * 365 + random.nextInteger(0, 35)) * DAY_MS;
+      now.getTime() -
+      (Math.floor(index / 60) * 365 + random.nextInteger(0, 35)) * millisecondsInDay;
     return createReadingHistory(
       random,
       student,
-      { startTime: endTime - 330 * DAY_MS, endTime },
+      { startTime: endTime - 330 * millisecondsInDay, endTime },
       countBefore(index) - countBefore(index - 1),
     );
   });

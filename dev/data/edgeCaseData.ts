@@ -1,11 +1,10 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+
 import type { AssessmentInput, StudentInput } from '@/domain/types';
 
 import type { DataSet } from './dataSets';
 import { createAssessment, createReadingHistory, createStudent } from './generator';
 import type { Random } from './random';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 export const LONGEST_NAME = 'Alexandria Wilhelmina Montgomery-Featherstonehaugh de la Paz';
 const LONGEST_TITLE =
@@ -25,7 +24,7 @@ export function createEdgeCaseData(random: Random, now: Date): DataSet {
     const student = createStudent(
       random,
       fields,
-      new Date(now.getTime() - 400 * DAY_MS).toISOString(),
+      new Date(now.getTime() - 400 * millisecondsInDay).toISOString(),
     );
     dataSet.students.push(student);
     for (const [ageMs, recordFields] of records) {
@@ -58,45 +57,48 @@ export function createEdgeCaseData(random: Random, now: Date): DataSet {
       notes: LONGEST_NOTES.slice(0, 500),
     },
     [
-      [HOUR_MS / 4, largestRecord],
-      [20 * DAY_MS, { ...largestRecord, textLevel: 'Lexile 830L to 1010L', errors: 0 }],
+      [millisecondsInHour / 4, largestRecord],
+      [20 * millisecondsInDay, { ...largestRecord, textLevel: 'Lexile 830L to 1010L', errors: 0 }],
     ],
   );
   addStudent(
     { name: 'Nguyễn Thị Hương', grade: '3' },
-    [1, 8, 15, 22].map((days) => [days * DAY_MS, { passageTitle: 'Cây Khế', textLevel: 'M' }]),
+    [1, 8, 15, 22].map((days) => [
+      days * millisecondsInDay,
+      { passageTitle: 'Cây Khế', textLevel: 'M' },
+    ]),
   );
   addStudent(
     { name: 'ليلى عبد الرحمن', grade: '1' },
     [1, 2, 3].map((hours) => [
-      hours * HOUR_MS,
+      hours * millisecondsInHour,
       { passageTitle: 'القطة الصغيرة', errors: hours * 3 },
     ]),
   );
   addStudent(
     { name: '王小明', grade: 'K' },
     [60, 35, 12].map((errors, index) => [
-      (50 - index * 20) * DAY_MS,
+      (50 - index * 20) * millisecondsInDay,
       { errors, durationMs: null, mode: 'manual' },
     ]),
   );
   addStudent({ name: '<img src=x> =1+1 🦊', grade: 'Other' }, [
-    [2 * DAY_MS, { passageTitle: '../"100%", etc', notes: '=SUM(A1)\nsecond line' }],
+    [2 * millisecondsInDay, { passageTitle: '../"100%", etc', notes: '=SUM(A1)\nsecond line' }],
   ]);
   addStudent({ name: 'Sam Diaz', groupName: 'Owls' }, [
-    [100 * DAY_MS, { textLevel: 'C', errors: 3, durationMs: 150_000 }],
-    [40 * DAY_MS, { textLevel: 'J', errors: 8, durationMs: 70_000 }],
+    [100 * millisecondsInDay, { textLevel: 'C', errors: 3, durationMs: 150_000 }],
+    [40 * millisecondsInDay, { textLevel: 'J', errors: 8, durationMs: 70_000 }],
   ]);
   addStudent({ name: 'Sam Diaz', grade: '4', groupName: 'Foxes' }, []);
-  addStudent({ name: 'Ruby Lane', archivedAt: now.toISOString() }, [[200 * DAY_MS, {}]]);
+  addStudent({ name: 'Ruby Lane', archivedAt: now.toISOString() }, [[200 * millisecondsInDay, {}]]);
 
   for (const [name, recordCount, dayCount] of [
     ['Theo Marsh', 500, 1000],
     ['Owen Hart', 60, 150],
   ] as const) {
     const period = {
-      startTime: now.getTime() - dayCount * DAY_MS,
-      endTime: now.getTime() - 3 * DAY_MS,
+      startTime: now.getTime() - dayCount * millisecondsInDay,
+      endTime: now.getTime() - 3 * millisecondsInDay,
     };
     const student = createStudent(random, { name }, new Date(period.startTime).toISOString());
     dataSet.students.push(student);

@@ -1,9 +1,9 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { buildAssessment, buildStudent, getWordCountFields } from '@/domain/records';
 import type { Assessment, AssessmentInput, Student, StudentInput } from '@/domain/types';
 
 import type { Random } from './random';
-
-const DAY_MS = 86_400_000;
 
 /** Invented passages, from easiest to hardest: title, text level and word count. */
 const PASSAGES = [
@@ -78,7 +78,8 @@ export function createAssessment(
 function getSchoolTime(random: Random, time: number): string {
   const date = new Date(time);
   date.setHours(random.nextInteger(8, 14), random.nextInteger(0, 59), random.nextInteger(0, 59), 0);
-  while (date.getTime() > time || date.getDay() % 6 === 0) date.setTime(date.getTime() - DAY_MS);
+  while (date.getTime() > time || date.getDay() % 6 === 0)
+    date.setTime(date.getTime() - millisecondsInDay);
   return date.toISOString();
 }
 

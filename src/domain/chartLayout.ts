@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
@@ -9,7 +10,6 @@ import type { ChartPoint, ChartSeries } from './chartSeries';
 import { getLastItem } from './collections';
 import type { Level } from './types';
 
-const DAY_MS = 86_400_000;
 const PLOT_MARGIN = { left: 32, top: 22, right: 4, bottom: 24 };
 const POINT_INSET = 16;
 const MIN_TIME_TICK_SPACING = 50;
@@ -77,7 +77,7 @@ function listTimeTicks(
   endTime: number,
   maxCount: number,
 ): { time: number; text: string }[] {
-  const dayCount = (endTime - startTime) / DAY_MS;
+  const dayCount = (endTime - startTime) / millisecondsInDay;
   if (dayCount < 2) {
     const times = [...new Set([startTime, endTime])];
     return times.map((time) => ({ time, text: format(time, 'MMM d, h:mm a') }));

@@ -11,6 +11,7 @@ import type {
 } from './types';
 
 export const MISSING_VALUE = '—';
+export const NOT_ASSESSED_TEXT = 'Not assessed yet';
 
 export const LEVEL_LABELS: Record<Level, string> = {
   independent: 'Independent',

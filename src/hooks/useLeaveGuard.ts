@@ -23,8 +23,8 @@ export const DISCARD_CHANGES_CONFIRMATION: ConfirmOptions = {
 };
 
 /**
- * Asks before the user leaves the screen while `hasUnsavedWork`. A stack reset, which only follows
- * a completed save, passes without a question. Returns a function that goes back without one.
+ * Asks before the user leaves the screen while `hasUnsavedWork`. A stack reset, which only the
+ * app dispatches, passes without a question. Returns a function that goes back without one.
  */
 export function useLeaveGuard(
   hasUnsavedWork: boolean,

@@ -20,7 +20,7 @@ import { LATEST_LEVELS, type Assessment, type StudentSummary } from '@/domain/ty
 import { buildKeyBlock } from './reportKey';
 import type { Report, ReportOptions, ReportSection, ReportTableRow } from './reportModel';
 import { buildTableBlocks } from './reportTables';
-import { buildStudentSection } from './studentReport';
+import { buildStudentSection, formatReportLabel } from './studentReport';
 
 const SUMMARY_HEADER_HEIGHT = 110;
 
@@ -80,7 +80,7 @@ export function buildClassSummaryReport(
     value: String(levelCounts[level]),
   }));
   const section: ReportSection = {
-    label: joinDetails('Reading report', formatDate(options.now)),
+    label: formatReportLabel(options.now),
     title,
     subtitle: joinDetails(scopeLabel, formatCount(entries.length, 'student')),
     blocks: [

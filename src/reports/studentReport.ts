@@ -44,6 +44,10 @@ import { buildTableBlocks } from './reportTables';
 
 const REPORT_LABEL = 'Reading report';
 
+export function formatReportLabel(now: Date): string {
+  return joinDetails(REPORT_LABEL, formatDate(now));
+}
+
 function buildRecordBlocks(
   record: ScoredRecord,
   options: ReportOptions,
@@ -140,7 +144,7 @@ function buildSection(
   options: ReportOptions,
 ): ReportSection {
   return {
-    label: joinDetails(REPORT_LABEL, formatDate(options.now)),
+    label: formatReportLabel(options.now),
     title: student.name,
     // The grade of the newest record, so that a promotion does not change an old report.
     subtitle: formatGrade(records[0]?.studentGrade ?? student.grade),

@@ -4,7 +4,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatShortDate } from '@/domain/dates';
-import { formatLevelAtText, joinDetails } from '@/domain/formatting';
+import { formatLevelAtText, joinDetails, NOT_ASSESSED_TEXT } from '@/domain/formatting';
 import type { StudentSummary } from '@/domain/types';
 
 interface OverdueRowProps {
@@ -24,7 +24,7 @@ export function OverdueRow({ student, now, onAssess }: OverdueRowProps): ReactEl
               formatLevelAtText(latest.level, latest.textLevel),
               formatShortDate(latest.assessedAt, now),
             )
-          : 'Not assessed yet'
+          : NOT_ASSESSED_TEXT
       }
       leading={<Avatar name={student.name} />}
       detail={

@@ -4,10 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { getScoreLabel, ScoreDetail } from '@/components/ui/ScoreDetail';
-import { formatGrade, formatTextLevel, joinDetails } from '@/domain/formatting';
+import { formatGrade, formatTextLevel, joinDetails, NOT_ASSESSED_TEXT } from '@/domain/formatting';
 import type { StudentSummary } from '@/domain/types';
-
-const NOT_ASSESSED_TEXT = 'Not assessed yet';
 
 interface StudentRowProps {
   student: StudentSummary;
